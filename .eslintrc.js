@@ -1,0 +1,131 @@
+// Data flows screen → store → domain → storage, and imports point the same way.
+const MAY_NOT_IMPORT = {
+  domain: [
+    'store',
+    'services',
+    'design-system',
+    'components',
+    'screens',
+    'navigation',
+    'hooks',
+    'i18n',
+  ],
+  services: [
+    'store',
+    'design-system',
+    'components',
+    'screens',
+    'navigation',
+    'hooks',
+  ],
+  store: ['design-system', 'components', 'screens', 'navigation', 'hooks'],
+  'design-system': [
+    'domain',
+    'store',
+    'components',
+    'screens',
+    'navigation',
+    'hooks',
+  ],
+  hooks: ['components', 'screens', 'navigation'],
+  components: ['screens', 'navigation'],
+  screens: ['navigation'],
+};
+
+module.exports = {
+  root: true,
+  extends: ['airbnb', 'airbnb/hooks', '@react-native'],
+  parserOptions: { ecmaVersion: 'latest' },
+  env: { es2021: true },
+  ignorePatterns: ['dist', 'build', 'test-results', '!.*.js'],
+  settings: { 'import/ignore': ['node_modules'] },
+  rules: {
+    'react/jsx-filename-extension': ['error', { extensions: ['.js'] }],
+    'react/jsx-props-no-spreading': 'off',
+    // React 19 ignores propTypes.
+    'react/prop-types': 'off',
+    'react/require-default-props': 'off',
+    'import/prefer-default-export': 'off',
+    // An inline require keeps a module off the launch path.
+    'global-require': 'off',
+    // Airbnb bars for…of for the sake of a regenerator that Hermes does not need.
+    'no-restricted-syntax': [
+      'error',
+      'ForInStatement',
+      'LabeledStatement',
+      'WithStatement',
+    ],
+    'import/no-unresolved': [
+      'error',
+      { ignore: ['ionicons/static$', 'async-storage/jest$'] },
+    ],
+    'import/no-restricted-paths': [
+      'error',
+      {
+        zones: Object.entries(MAY_NOT_IMPORT).map(([layer, others]) => ({
+          target: `./src/${layer}`,
+          from: others.map(other => `./src/${other}`),
+        })),
+      },
+    ],
+  },
+  overrides: [
+    {
+      files: ['src/domain/**'],
+      rules: {
+        'no-restricted-imports': [
+          'error',
+          { patterns: ['react', 'react-*', '@react-*'] },
+        ],
+      },
+    },
+    {
+      files: ['src/{components,screens,navigation,hooks}/**'],
+      rules: {
+        'no-restricted-imports': [
+          'error',
+          {
+            name: 'react-native',
+            importNames: [
+              'Text',
+              'TextInput',
+              'Pressable',
+              'Alert',
+              'Platform',
+            ],
+            message: 'Use the design system, or a service with a twin file.',
+          },
+        ],
+      },
+    },
+    {
+      files: ['*.web.js', 'web/**', 'e2e/**', 'bench/**'],
+      env: { browser: true },
+    },
+    {
+      files: [
+        '__tests__/**',
+        'e2e/**',
+        'bench/**',
+        'scripts/**',
+        '*.config.*',
+        'jest.setup.js',
+      ],
+      env: { node: true },
+      rules: {
+        'import/no-extraneous-dependencies': [
+          'error',
+          { devDependencies: true },
+        ],
+        // Steps of a test or a measurement must run one after another.
+        'no-await-in-loop': 'off',
+      },
+    },
+    { files: ['bench/**', 'scripts/**'], rules: { 'no-console': 'off' } },
+    {
+      files: ['*.mjs'],
+      parserOptions: { sourceType: 'module' },
+      parser: 'espree',
+    },
+  ],
+};

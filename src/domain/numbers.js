@@ -1,0 +1,14 @@
+/** Typed text as a number: null when empty, NaN when it is not one (yet). */
+export function parseNumber(text) {
+  const plain = text.trim().replace(/^[−–]/, '-').replace(',', '.');
+  if (plain === '') return null;
+  // Adding 0 turns −0 into 0.
+  return /^[+-]?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) + 0 : NaN;
+}
+
+/** With a true minus sign; empty for no number. */
+export const formatNumber = number => String(number ?? '').replace('-', '−');
+
+/** The allowed value nearest to `number`. */
+export const nearestInRange = (number, { min, max, step }) =>
+  Math.min(max, Math.max(min, Math.round(number / step) * step)) + 0;

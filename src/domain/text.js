@@ -1,0 +1,19 @@
+const PLAIN_LETTERS = { ø: 'o', æ: 'ae', ß: 'ss', đ: 'd', ł: 'l', '’': "'" };
+
+/** Lower case without accents, for matching: "Järn" gives "jarn". */
+export function fold(text) {
+  const lower = text.toLowerCase();
+  if (!/[^\n -~]/.test(lower)) return lower;
+  return lower
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[øæßđł’]/g, letter => PLAIN_LETTERS[letter]);
+}
+
+/** Folded, and without spaces or punctuation: "MD 3" and "md-3" give "md3". */
+export const squash = text => fold(text).replace(/[\s\-–_.,'&/()]/g, '');
+
+export const fitsLength = (text, max) =>
+  text.length <= max || [...text.trim()].length <= max;
+
+export const byteLength = text => new TextEncoder().encode(text).length;

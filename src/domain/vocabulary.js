@@ -1,0 +1,41 @@
+export const SCHEMA_VERSION = 1;
+
+export const DISC_TYPES = ['putter', 'midrange', 'fairway', 'distance'];
+export const STATUSES = ['bag', 'shelf', 'retired'];
+export const RETIRED_REASONS = ['lost', 'sold', 'gifted', 'broken'];
+export const STABILITIES = ['understable', 'stable', 'overstable'];
+export const FLIGHT_FIELDS = ['speed', 'glide', 'turn', 'fade'];
+export const WINDS = ['calm', 'headwind', 'tailwind', 'ltr', 'rtl'];
+
+export const RANGES = {
+  speed: { min: 1, max: 15, step: 0.5 },
+  glide: { min: 1, max: 7, step: 0.5 },
+  turn: { min: -5, max: 1, step: 0.5 },
+  fade: { min: 0, max: 5, step: 0.5 },
+  weightG: { min: 100, max: 200, step: 1 },
+  wear: { min: 1, max: 10, step: 1 },
+  holeCount: { min: 1, max: 36, step: 1 },
+  par: { min: 1, max: 10, step: 1 },
+  distanceM: { min: 1, max: 2000, step: 1 },
+  // The feet that round to 1–2,000 m.
+  distanceFt: { min: 2, max: 6563, step: 1 },
+};
+
+/** In code points, after trimming. */
+export const LENGTHS = { label: 40, courseName: 80, notes: 1000 };
+
+export const MAX_DISCS = 10000;
+export const MAX_HISTORY = 100;
+/** For a file and for the data as a whole, so that every export imports again. */
+export const MAX_BYTES = 50 * 1024 * 1024;
+
+/** The first choice of each setting is its default. */
+export const SETTING_CHOICES = {
+  units: ['m', 'ft'],
+  diceSource: ['bag', 'collection', 'type'],
+  diceType: DISC_TYPES,
+  theme: ['system', 'light', 'dark', 'contrast'],
+  hand: ['right', 'left'],
+  throwStyle: ['backhand', 'forehand'],
+  collectionSort: ['name', 'speed', 'stability', 'wear', 'newest'],
+};
