@@ -1,0 +1,2 @@
+export { lookUpMaker, lookUpMold } from './lookUp';
+export { suggestMolds, suggestPlastics } from './suggest';
