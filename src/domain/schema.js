@@ -70,7 +70,7 @@ const notes = v.nullish(text(LENGTHS.notes), '');
 const addition = v.nullish;
 
 const historyEntry = v.object({
-  day,
+  day: orNull(day),
   wear: addition(number(RANGES.wear)),
   fromWear: addition(number(RANGES.wear)),
   status: addition(choice(STATUSES)),

@@ -1,0 +1,96 @@
+import { colorOf } from './color';
+import { isRetired } from './discs';
+import { stabilityOf, stabilityValue } from './flight';
+import { memoize } from './memo';
+import { fold, squash } from './text';
+import { DISC_TYPES, RETIRED_REASONS } from './vocabulary';
+
+const compare = (a, b) => (a < b ? -1 : Number(a > b));
+
+// A plain key, since a collator is a native call for each comparison on Hermes.
+// Padding sorts "MD3" before "MD10".
+const nameKey = memoize(disc =>
+  fold(disc.name).replace(/\d+/g, digits => digits.padStart(6, '0')),
+);
+const createdTime = memoize(disc => Date.parse(disc.createdAt));
+
+/** By a number, then by name; ties keep their order of entry. */
+const sortBy = (discs, rank) =>
+  discs
+    .map(disc => ({ disc, rank: rank(disc), name: nameKey(disc) }))
+    .sort((a, b) => a.rank - b.rank || compare(a.name, b.name))
+    .map(entry => entry.disc);
+
+const RANKS = {
+  name: () => 0,
+  speed: disc => disc.speed,
+  stability: disc => -stabilityValue(disc),
+  wear: disc => -disc.wear,
+  newest: disc => -createdTime(disc),
+};
+
+/** By type, then speed, then name. */
+export const inBagOrder = discs =>
+  sortBy(discs, disc => DISC_TYPES.indexOf(disc.type) * 100 + disc.speed);
+
+export const discsInBag = (discs, bagId) =>
+  inBagOrder(discs.filter(disc => bagId && disc.bagId === bagId));
+
+/** Every disc that is not retired, in one of the collection's sort orders. */
+export const collectionOf = (discs, sort) =>
+  sortBy(
+    discs.filter(disc => !isRetired(disc)),
+    RANKS[sort],
+  );
+
+/** Latest first; those with no date last. */
+export const retiredOf = discs =>
+  sortBy(
+    discs.filter(isRetired),
+    disc => -Date.parse(disc.retiredAt ?? '0001-01-01'),
+  );
+
+const groupBy = (discs, field, keys) =>
+  keys
+    .map(key => ({ key, discs: discs.filter(disc => disc[field] === key) }))
+    .filter(group => group.discs.length);
+
+export const groupByType = discs => groupBy(discs, 'type', DISC_TYPES);
+export const groupByReason = discs =>
+  groupBy(discs, 'retiredReason', RETIRED_REASONS);
+
+export const NO_FILTERS = { type: null, status: null, stability: null };
+
+export const filterDiscs = (discs, { type, status, stability }) =>
+  discs.filter(
+    disc =>
+      (!type || disc.type === type) &&
+      (!status || disc.status === status) &&
+      (!stability || stabilityOf(disc) === stability),
+  );
+
+export const searchTextOf = memoize(disc => {
+  const title = `${fold(disc.name)} ${squash(disc.name)} ${squash(disc.mold ?? '')}`;
+  const rest = [
+    disc.mold,
+    disc.manufacturer,
+    disc.plastic,
+    colorOf(disc.color).name,
+    disc.notes,
+    disc.retiredNote,
+  ];
+  return { title, all: `${title} ${fold(rest.join(' '))}` };
+});
+
+/** Words match in any order. Discs found by name or mold come before the others. */
+export function searchDiscs(discs, query) {
+  const words = fold(query).split(/\s+/).filter(Boolean);
+  if (!words.length) return discs;
+  const hasWords = text => words.every(word => text.includes(word));
+  const [byTitle, others] = [[], []];
+  discs.forEach(disc => {
+    const { title, all } = searchTextOf(disc);
+    if (hasWords(all)) (hasWords(title) ? byTitle : others).push(disc);
+  });
+  return byTitle.concat(others);
+}

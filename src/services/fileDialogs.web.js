@@ -1,0 +1,25 @@
+const chooseFile = () =>
+  new Promise(resolve => {
+    const input = document.createElement('input');
+    input.type = 'file';
+    input.onchange = () => resolve(input.files[0]);
+    input.oncancel = () => resolve(null);
+    input.click();
+  });
+
+export async function pickFile(checkSize) {
+  const file = await chooseFile();
+  if (!file) return null;
+  checkSize(file.size);
+  return { name: file.name, bytes: await file.arrayBuffer() };
+}
+
+export async function saveFile({ name, mimeType, text }) {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  link.download = name;
+  link.click();
+  // Some browsers start the download only after the click has returned.
+  setTimeout(() => URL.revokeObjectURL(link.href), 10000);
+  return true;
+}

@@ -1,0 +1,3 @@
+const still = () => {};
+
+export const haptics = { select: still, land: still, reveal: still };

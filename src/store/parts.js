@@ -1,0 +1,48 @@
+// Android cannot read a stored value over about 2 MB, so a long collection continues
+// under numbered keys. Each part is a JSON array of whole records.
+const MAX_PART_LENGTH = 500000;
+
+export const partKey = (collection, at) =>
+  at ? `${collection}.${at}` : collection;
+
+function fillPart(records, from, stopAt) {
+  const texts = [];
+  let length = 1;
+  for (let at = from; at < records.length; at += 1) {
+    const text = JSON.stringify(records[at]);
+    if (
+      at > from &&
+      (records[at] === stopAt || length + text.length >= MAX_PART_LENGTH)
+    )
+      break;
+    texts.push(text);
+    length += text.length + 1;
+  }
+  return {
+    records: records.slice(from, from + texts.length),
+    text: `[${texts.join(',')}]`,
+  };
+}
+
+/**
+ * Splits `records` into parts of `{ records, text }`. A stored part whose records
+ * are unchanged comes back as it is, so that one edit rewrites one part.
+ */
+export function splitIntoParts(records, stored = []) {
+  const parts = [];
+  let from = 0;
+  do {
+    const start = from;
+    const [old, following] = stored.slice(parts.length);
+    const unchanged =
+      old?.records.every((record, at) => record === records[start + at]) &&
+      (old.records.length > 0 || records.length === 0) &&
+      (following || start + old.records.length === records.length);
+    const part = unchanged
+      ? old
+      : fillPart(records, start, following?.records[0]);
+    parts.push(part);
+    from += part.records.length;
+  } while (from < records.length);
+  return parts;
+}

@@ -1,0 +1,137 @@
+import uuid from 'react-native-uuid';
+import { create } from 'zustand';
+import { EMPTY_DATA } from '../domain/data';
+import { localDay } from '../domain/dates';
+import { Problem } from '../domain/problem';
+import { undoChange } from '../domain/undo';
+import { describeProblem, t } from '../i18n';
+import { announceWrite, onOtherWrite, withLock } from '../services/otherTabs';
+import { createRepository } from './repository';
+
+const INITIAL = {
+  /** 'loading', 'ready', or 'unreadable' with the reason in `fault`. */
+  phase: 'loading',
+  fault: null,
+  data: EMPTY_DATA,
+  /** What stays on this device and out of backups. */
+  device: {},
+  /** `{ text, isError, undo }`, shown over the screen for a while. */
+  notice: null,
+};
+
+export const useStore = create(() => INITIAL);
+
+let repository;
+let queue = Promise.resolve();
+
+/** Storage is touched by one task at a time, in the order that they were asked for. */
+function inTurn(task) {
+  const result = queue.then(() => withLock(task));
+  queue = result.catch(() => {});
+  return result;
+}
+
+export const notify = notice => useStore.setState({ notice });
+
+async function load() {
+  try {
+    useStore.setState({
+      phase: 'ready',
+      fault: null,
+      ...(await repository.read()),
+    });
+  } catch (fault) {
+    useStore.setState({ ...INITIAL, phase: 'unreadable', fault });
+  }
+}
+
+async function catchUp() {
+  if (useStore.getState().phase === 'ready' && (await repository.isStale()))
+    await load();
+}
+
+export const reload = () => inTurn(load);
+
+export function openStore(storage) {
+  repository = createRepository(storage);
+  useStore.setState(INITIAL, true);
+  // A failure here is harmless: the next commit catches up before it writes.
+  onOtherWrite(() => inTurn(catchUp).catch(() => {}));
+  return reload();
+}
+
+export const readReplacedData = () => inTurn(repository.readReplaced);
+export const readRawData = () => inTurn(repository.readRaw);
+
+function context() {
+  const now = new Date();
+  return {
+    now: now.toISOString(),
+    today: localDay(now),
+    newId: uuid.v4,
+    firstBagName: t('bags:firstName'),
+  };
+}
+
+/**
+ * The one way that data changes: applies `change(data, args, ctx)`, writes the result,
+ * and only then publishes it. Resolves to whether it saved; if not, the player is told.
+ *
+ * - `message(before, after)`: what to tell the player, who with `undoable` can take it back.
+ * - `device(device, ctx)`: fields to change in the device record, in the same write.
+ * - `replaces`: the change replaces everything. The old data is kept aside, and only
+ *   such a change may overwrite data that could not be read.
+ */
+export function commit(
+  change,
+  args,
+  { message, undoable, device: changeDevice, replaces } = {},
+) {
+  return inTurn(async () => {
+    await catchUp();
+    const before = useStore.getState();
+    const isReady = before.phase === 'ready';
+    if (!isReady && !replaces)
+      throw new Error('The stored data has not been read');
+
+    const ctx = context();
+    const data = change(before.data, args, ctx);
+    const deviceChanges = changeDevice?.(before.device, ctx) ?? {};
+    const replaced = replaces && isReady ? before.data : undefined;
+    const device = {
+      ...before.device,
+      ...deviceChanges,
+      ...(replaced && { replacedAt: ctx.now }),
+    };
+    await repository.write({ data, device, replaced });
+    announceWrite();
+
+    const undo = () =>
+      commit(
+        undoChange,
+        { before: before.data, after: data },
+        {
+          device: () =>
+            Object.fromEntries(
+              Object.keys(deviceChanges).map(key => [key, before.device[key]]),
+            ),
+        },
+      );
+    // A save error is outdated by a save, and an Undo by new data.
+    const lasting =
+      replaces || useStore.getState().notice?.isError
+        ? null
+        : useStore.getState().notice;
+    const notice = message
+      ? { text: message(before.data, data), undo: undoable ? undo : undefined }
+      : lasting;
+    useStore.setState({ phase: 'ready', fault: null, data, device, notice });
+    return true;
+  }).catch(error => {
+    notify({
+      isError: true,
+      text: error instanceof Problem ? describeProblem(error) : t('saveFailed'),
+    });
+    return false;
+  });
+}
