@@ -1,0 +1,3 @@
+<resources>
+    <color name="icon_background">#C2410C</color>
+</resources>
