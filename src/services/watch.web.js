@@ -1,0 +1,4 @@
+export const watch = {
+  send: async () => 'unavailable',
+  onLinkChange: () => () => {},
+};
