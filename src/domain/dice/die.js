@@ -1,0 +1,54 @@
+'worklet';
+
+import { clamp, dot, matrixOf, rotationAbout } from './space';
+
+// Lengths are in half-edges of the die. A pose is { position, rotation }, and a tray is the
+// [x, y] distance from its middle to its walls.
+
+/** The die is a smaller cube, its core, with a ball rolled over it to round the edges. */
+export const ROUNDING = 0.24;
+export const CORE = 1 - ROUNDING;
+
+/** Which way each face looks, and which way is up for its marking. Face 5 − n is opposite n. */
+export const FACES = [
+  { normal: [0, 0, 1], up: [0, 1, 0] },
+  { normal: [0, -1, 0], up: [0, 0, 1] },
+  { normal: [1, 0, 0], up: [0, 0, 1] },
+  { normal: [-1, 0, 0], up: [0, 0, -1] },
+  { normal: [0, 1, 0], up: [0, 0, -1] },
+  { normal: [0, 0, -1], up: [0, 1, 0] },
+];
+
+/** Where the die waits: near the thumb, and turned so that three faces show. */
+export function homePose(tray) {
+  return {
+    position: [0, -tray[1] * 0.2, 1],
+    rotation: rotationAbout([0, 0, 1], -0.42),
+  };
+}
+
+/** The face that is uppermost, and the cosines of its tilt and of its marking's turn from upright. */
+export function topFace(rotation) {
+  const [, away, up] = matrixOf(rotation);
+  const levels = FACES.map(({ normal }) => dot(normal, up));
+  const level = Math.max(...levels);
+  const face = levels.indexOf(level);
+  return { face, level, upright: dot(FACES[face].up, away) };
+}
+
+/** The pose, moved just clear of the floor and the walls. */
+export function keptInside({ position, rotation }, tray) {
+  const [x, y, z] = matrixOf(rotation).map(
+    row =>
+      ROUNDING +
+      CORE * (Math.abs(row[0]) + Math.abs(row[1]) + Math.abs(row[2])),
+  );
+  return {
+    position: [
+      clamp(position[0], x - tray[0], tray[0] - x),
+      clamp(position[1], y - tray[1], tray[1] - y),
+      Math.max(position[2], z),
+    ],
+    rotation,
+  };
+}
