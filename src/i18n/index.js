@@ -6,6 +6,7 @@ import bags from './en/bags.json';
 import common from './en/common.json';
 import discs from './en/discs.json';
 import problems from './en/problems.json';
+import spreadsheet from './en/spreadsheet.json';
 
 i18next.use(initReactI18next).init({
   lng: 'en',
@@ -17,6 +18,7 @@ i18next.use(initReactI18next).init({
       common,
       discs,
       problems,
+      spreadsheet,
     },
   },
   interpolation: { escapeValue: false },

@@ -1,3 +1,4 @@
+import { memoize } from '../memo';
 import { squash } from '../text';
 import { listedMolds, makerIdentity } from './listed';
 
@@ -41,17 +42,8 @@ const countPlastics = discs =>
       maker: makerIdentity(disc.manufacturer),
     }));
 
-// The list of discs is immutable, so it is counted once and not at every keystroke.
-function oncePerList(compute) {
-  const results = new WeakMap();
-  return discs => {
-    if (!results.has(discs)) results.set(discs, compute(discs));
-    return results.get(discs);
-  };
-}
-
 /** The player's unlisted molds (`own`), and how many discs each mold has (`counts`). */
-export const usedMolds = oncePerList(countMolds);
+export const usedMolds = memoize(countMolds);
 
 /** The player's plastics with their makers, most used first. */
-export const usedPlastics = oncePerList(countPlastics);
+export const usedPlastics = memoize(countPlastics);

@@ -1,0 +1,46 @@
+import { addBag, ACTIVE_BAG, resolveBag } from '../bags';
+import { addDiscs } from '../discs';
+
+/** Bags are told apart by name, whatever its case. */
+export const bagKey = name => name.toLowerCase();
+
+/**
+ * Adds the discs of a plan, and the bags that they name. A disc that is
+ * "in bag" without a name goes to the active bag.
+ */
+export function importDiscs(data, discs, ctx) {
+  let next = data;
+  if (discs.some(disc => disc.inBag === ''))
+    [next] = resolveBag(data, ACTIVE_BAG, ctx);
+
+  const ids = new Map(
+    [...next.bags].reverse().map(bag => [bagKey(bag.name), bag.id]),
+  );
+  const bagIdOf = name => {
+    if (!ids.has(bagKey(name))) {
+      next = addBag(next, name, ctx);
+      ids.set(bagKey(name), next.bags.at(-1).id);
+    }
+    return ids.get(bagKey(name));
+  };
+  const entries = discs.map(disc => {
+    if (disc.status !== 'bag') return disc;
+    return { ...disc, bagId: disc.inBag ? bagIdOf(disc.inBag) : ACTIVE_BAG };
+  });
+  return addDiscs(next, entries, ctx);
+}
+
+/** How many of a plan's discs go where, and the bags that would be created. */
+export function destinations(discs, bags) {
+  const counts = { bag: 0, shelf: 0, retired: 0 };
+  const known = new Set(bags.map(bag => bagKey(bag.name)));
+  const newBags = [];
+  for (const { status, inBag } of discs) {
+    counts[status] += 1;
+    if (inBag && !known.has(bagKey(inBag))) {
+      known.add(bagKey(inBag));
+      newBags.push(inBag);
+    }
+  }
+  return { counts, newBags };
+}
