@@ -181,6 +181,7 @@ describe('files that cannot be read', () => {
     ['a backup', '{"schemaVersion":1}', 'notCsv', {}],
     ['an open quote', 'Mold\nRoc\n"Zone\nHex', 'quote', { row: 3 }],
     ['too many rows', 'Roc\n'.repeat(20000), 'tooLong', { max: 10000 }],
+    ['a huge cell', 'a'.repeat(50001), 'hugeCell', { row: 1, max: 50000 }],
     ['too many columns', 'a,'.repeat(101), 'tooWide', { max: 100 }],
   ])('refuses %s', (_, text, code, details) =>
     expect(() => readTable(text)).toThrow(

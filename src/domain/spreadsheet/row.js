@@ -15,7 +15,7 @@ export const shorten = (text, max) =>
     : `${[...text.slice(0, max * 2)].slice(0, max - 1).join('')}…`;
 
 function readLabel(row, field, text = row.text(field)) {
-  const label = shorten(text.replace(/\s*\n\s*/g, ' '), LENGTHS.label);
+  const label = shorten(text.replace(/\n/g, ' '), LENGTHS.label);
   if (!fitsLength(text, LENGTHS.label)) row.keep(field, 'labelShortened');
   return label || null;
 }
@@ -55,20 +55,27 @@ export function readRow(source, context, ask) {
   }
 
   const place = readPlace(row, context, ask);
+  // Field by field, because spreading is slow over thousands of rows.
   const disc = {
-    ...fields,
-    ...place,
     name: readLabel(row, 'name'),
     manufacturer: fields.manufacturer ?? readLabel(row, 'manufacturer'),
     mold: fields.mold ?? readLabel(row, 'mold'),
     plastic: fields.plastic ?? readLabel(row, 'plastic'),
     color: readLabel(row, 'color'),
+    type: fields.type,
+    speed: fields.speed,
+    glide: fields.glide,
+    turn: fields.turn,
+    fade: fields.fade,
     weightG: readWeight(row),
     wear: readWear(row, context, ask),
+    status: place.status,
+    inBag: place.inBag && readLabel(row, 'bag', place.inBag),
+    retiredReason: place.retiredReason,
+    retiredAt: place.retiredAt,
+    retiredNote: place.retiredReason && readNote(row, row.text('retiredNote')),
+    notes: '',
   };
-  if (place.inBag) disc.inBag = readLabel(row, 'bag', place.inBag);
-  if (place.retiredReason)
-    disc.retiredNote = readNote(row, row.text('retiredNote'));
   if (!disc.name) {
     disc.name = disc.mold;
     row.say('nameFromMold');

@@ -7,6 +7,7 @@ import { isDriverWord, typeOfWord } from './words';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_COLUMNS = 100;
+const MAX_CELL = 50000;
 // Titles and headings come on top of the discs.
 const MAX_ROWS = MAX_DISCS + 1000;
 const HEAD = { rows: 50, characters: 50000 };
@@ -21,6 +22,8 @@ function eachRow(text, delimiter, visit) {
   Papa.parse(text.replace(quoted, '$1$2'), {
     delimiter,
     newline: '\n',
+    // Fast mode splits the whole file before the first row can refuse it.
+    fastMode: false,
     step({ data, errors }, parser) {
       number += 1;
       if (!data.some(cell => cell.trim())) return;
@@ -54,14 +57,26 @@ function findHeader(text) {
   return best;
 }
 
+/** Excel can save a million empty rows below the last real one. */
+function withoutEmptyEnd(text, delimiter) {
+  let end = text.length;
+  while (text[end - 1] === delimiter || text[end - 1] === '\n') end -= 1;
+  return text.slice(0, end);
+}
+
 function readRows(text, delimiter) {
   const rows = [];
-  eachRow(text, delimiter, (row, errors) => {
+  eachRow(withoutEmptyEnd(text, delimiter), delimiter, (row, errors) => {
     // Past a stray quote, rows would be swallowed into one cell unseen.
     if (errors.length > 0)
       throw new Problem('spreadsheet:file.quote', { row: row.number });
     if (row.cells.findLastIndex(Boolean) >= MAX_COLUMNS)
       throw new Problem('spreadsheet:file.tooWide', { max: MAX_COLUMNS });
+    if (row.cells.some(cell => cell.length > MAX_CELL))
+      throw new Problem('spreadsheet:file.hugeCell', {
+        row: row.number,
+        max: MAX_CELL,
+      });
     if (rows.push(row) > MAX_ROWS)
       throw new Problem('spreadsheet:file.tooLong', { max: MAX_DISCS });
   });
@@ -71,7 +86,7 @@ function readRows(text, delimiter) {
 const textOf = cells => cells.filter(Boolean).join(' · ');
 
 const DECORATION = /^([-–—=_*~`.]+|[([].*[)\]]|g|grams)$/i;
-const TOTAL = /^((grand |sub)?totals?|sum|average)(:?[\d ]*( discs)?)$/i;
+const TOTAL = /^((grand |sub)?totals?|sum|average):?( ?\d+)?( discs)?$/i;
 const isFigure = cell => /^[^a-z]*(g|discs)?$/i.test(cell);
 
 /** A title, a repeated header, a rule, a "Putters" heading or a "Total" line. */
