@@ -1,6 +1,6 @@
 'worklet';
 
-import { clamp, dot, matrixOf, rotationAbout } from './space';
+import { clamp, compose, cross, dot, matrixOf, rotationAbout } from './space';
 
 // Lengths are in half-edges of the die. A pose is { position, rotation }, and a tray is the
 // [x, y] distance from its middle to its walls.
@@ -19,11 +19,17 @@ export const FACES = [
   { normal: [0, 0, -1], up: [0, 1, 0] },
 ];
 
-/** Where the die waits: near the thumb, and turned so that three faces show. */
-export function homePose(tray) {
+const UP = [0, 0, 1];
+
+/** Where the die waits with `face` on top: near the thumb, and a little askew so that three faces show. */
+export function homePose(tray, face = 0) {
+  const { normal, up } = FACES[face];
+  const hinge = normal[2] === 0 ? cross(normal, UP) : up;
+  const tip = rotationAbout(hinge, Math.acos(normal[2]));
+  const [x, y] = matrixOf(tip).map(row => dot(row, up));
   return {
-    position: [0, -tray[1] * 0.2, 1],
-    rotation: rotationAbout([0, 0, 1], -0.42),
+    position: [0, -tray[1] * 0.1, 1],
+    rotation: compose(rotationAbout(UP, Math.atan2(x, y) + 0.42), tip),
   };
 }
 
