@@ -53,6 +53,11 @@ const isWorklet = node =>
 function kindOf(binding, file) {
   if (!binding) return 'unknown';
   const { node, parent } = binding.path;
+  // A nested worklet captures what the worklet around it captured.
+  const around = binding.scope.path.parentPath;
+  if (binding.kind === 'param' && isWorklet(around.node)) {
+    return kindOf(around.scope.getBinding(binding.identifier.name), file);
+  }
   if (binding.kind === 'module') {
     const name = node.imported?.name;
     const from = parent.source.value;
