@@ -12,7 +12,7 @@ import { GRAIN } from '../../domain/dice/view';
 import { poseIn } from './useDie';
 
 // The die is an object, the same in every theme: ivory, with black and orange ink.
-const IVORY = { shade: '#8A8890', light: '#FFFFFC' };
+const IVORY = { shade: '#9B9AA2', light: '#FFFFFC' };
 const INK = { plain: '#16181D', accent: '#C2410C' };
 
 const BODY = Array.from({ length: TONES.length + 1 }, (_, tone) =>

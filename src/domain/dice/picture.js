@@ -9,11 +9,11 @@ import { EYE, GRAIN } from './view';
 // light therefore traces a line of equal brightness, and one around the eye traces the silhouette.
 
 /** Towards the light: high, to the left and a little beyond the tray. */
-const LIGHT = [-0.4, 0.28, Math.sqrt(1 - 0.4 * 0.4 - 0.28 * 0.28)];
+const LIGHT = unit([-0.33, 0.2, 0.92]);
 /** Each tone covers what faces the light by at least this cosine. A level face is well inside one. */
 export const TONES = [
-  -0.42, -0.28, -0.14, 0, 0.12, 0.24, 0.35, 0.46, 0.56, 0.66, 0.75, 0.83, 0.92,
-  0.975,
+  -0.32, -0.2, -0.08, 0.04, 0.16, 0.28, 0.4, 0.51, 0.61, 0.71, 0.8, 0.88, 0.95,
+  0.985,
 ];
 export const SHADOW_LAYERS = 8;
 
@@ -119,7 +119,7 @@ function shadowOf([x, y, z], [right, away, up], light) {
     [flatten(right, 0), flatten(away, 1), [0, 0, 0]],
   );
   const normals = ringAround(light, 0);
-  const blur = 0.13 * z;
+  const blur = 0.06 + 0.14 * z;
   return Array.from({ length: SHADOW_LAYERS }, (_, layer) => {
     const inwards = layer / (SHADOW_LAYERS - 1);
     const core = Math.max(0, CORE - blur * inwards);
