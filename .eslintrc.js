@@ -45,6 +45,11 @@ module.exports = {
     // React 19 ignores propTypes.
     'react/prop-types': 'off',
     'react/require-default-props': 'off',
+    'react/jsx-no-bind': [
+      'error',
+      { allowFunctions: true, allowArrowFunctions: true },
+    ],
+    'prefer-arrow-callback': ['error', { allowNamedFunctions: true }],
     'import/prefer-default-export': 'off',
     // An inline require keeps a module off the launch path.
     'global-require': 'off',
@@ -57,7 +62,7 @@ module.exports = {
     ],
     'import/no-unresolved': [
       'error',
-      { ignore: ['ionicons/static$', 'async-storage/jest$'] },
+      { ignore: ['ionicons/static$', '^vite$'] },
     ],
     'import/no-restricted-paths': [
       'error',

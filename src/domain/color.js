@@ -9,7 +9,6 @@ export const PALETTE = {
   purple: '#7C5CD6',
   pink: '#E85D9B',
   white: '#F5F5F0',
-  black: '#26282D',
 };
 
 const NEUTRAL = '#B8BDC7';
@@ -56,6 +55,10 @@ function describe(text) {
       .clone()
       .darken(color.isDark() ? 7 : 12)
       .toHexString(),
+    rimOnDark: (color.getLuminance() < 0.06
+      ? color.clone().lighten(25)
+      : color.clone().darken(10)
+    ).toHexString(),
     ink: color.getLuminance() > 0.18 ? '#000000' : '#FFFFFF',
     word: isHex ? '' : text,
     name: isHex ? nameOf(color) : text,
@@ -65,7 +68,7 @@ function describe(text) {
 const described = new Map();
 
 /**
- * How to draw and say a disc's color: `fill`, `rim`, an `ink` that reads on it,
+ * How to draw and say a disc's color: `fill`, its rims, an `ink` that reads on it,
  * the player's own `word` if they gave one, and a `name` in any case.
  */
 export function colorOf(color) {

@@ -22,3 +22,9 @@ export const isDateTime = text =>
 /** Oldest first. Imported times may carry offsets, so their text does not sort. */
 export const byCreation = (a, b) =>
   Date.parse(a.createdAt) - Date.parse(b.createdAt);
+
+export function addDays(day, days) {
+  const date = dateOfDay(day);
+  date.setDate(date.getDate() + days);
+  return localDay(date);
+}

@@ -43,6 +43,15 @@ export const collectionOf = (discs, sort) =>
     RANKS[sort],
   );
 
+/** What could join a bag, by name. */
+export function discsOutside(discs, bagId) {
+  const owned = collectionOf(discs, 'name');
+  return {
+    onShelf: owned.filter(disc => !disc.bagId),
+    inOtherBags: owned.filter(disc => disc.bagId && disc.bagId !== bagId),
+  };
+}
+
 /** Latest first; those with no date last. */
 export const retiredOf = discs =>
   sortBy(

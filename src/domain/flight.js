@@ -42,3 +42,10 @@ export function flightPath(
     return [drift * side + 0, length * time * (1.45 - 0.45 * time)];
   });
 }
+
+/** The side on which the flight ends: left, straight or right. */
+export function finishOf(disc, mirrored) {
+  const value = stabilityValue(disc);
+  if (Math.abs(value) < 1) return 'straight';
+  return value > 0 === mirrored ? 'right' : 'left';
+}

@@ -12,3 +12,9 @@ export const formatNumber = number => String(number ?? '').replace('-', '−');
 /** The allowed value nearest to `number`. */
 export const nearestInRange = (number, { min, max, step }) =>
   Math.min(max, Math.max(min, Math.round(number / step) * step)) + 0;
+
+/** The allowed value nearest to typed text, or `fallback` while it is no number. */
+export function nearestTyped(text, range, fallback = range.min) {
+  const number = parseNumber(text);
+  return nearestInRange(Number.isFinite(number) ? number : fallback, range);
+}

@@ -33,6 +33,13 @@ function inTurn(task) {
 
 export const notify = notice => useStore.setState({ notice });
 
+/** Tells the player of a Problem in its own words, and of any other error as `otherwise`. */
+export const notifyFailure = (error, otherwise) =>
+  notify({
+    isError: true,
+    text: error instanceof Problem ? describeProblem(error) : otherwise,
+  });
+
 async function load() {
   try {
     useStore.setState({
@@ -128,10 +135,7 @@ export function commit(
     useStore.setState({ phase: 'ready', fault: null, data, device, notice });
     return true;
   }).catch(error => {
-    notify({
-      isError: true,
-      text: error instanceof Problem ? describeProblem(error) : t('saveFailed'),
-    });
+    notifyFailure(error, t('saveFailed'));
     return false;
   });
 }

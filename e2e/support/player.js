@@ -1,0 +1,42 @@
+import { openApp } from './site';
+
+/** What a player does to a page, by role and name. A string matches a whole name. */
+export function playerOf(page, url) {
+  const control = (name, role = 'button') =>
+    page.getByRole(role, { name, exact: true });
+  const tap = (name, role) => control(name, role).click();
+  const rows = control(/wear \d+ of 10$/);
+  return {
+    launch: data => openApp(page, url, data),
+    control,
+    tap,
+    openTab: name => tap(name, 'tab'),
+    pick: name => tap(name, 'radio'),
+    field: name => control(name, 'textbox'),
+    async fill(texts) {
+      for (const [name, text] of Object.entries(texts))
+        await control(name, 'textbox').fill(text);
+    },
+    rows,
+    /** Top to bottom: recycled rows are in any order in the document. */
+    rowNames: () =>
+      rows.evaluateAll(elements =>
+        elements
+          .sort(
+            (a, b) =>
+              a.getBoundingClientRect().top - b.getBoundingClientRect().top,
+          )
+          .map(element => element.ariaLabel.split(',')[0]),
+      ),
+    /** Makes every storage write fail, or work again. */
+    breakStorage: (isBroken = true) =>
+      page.evaluate(broken => {
+        window.workingPut ??= IDBObjectStore.prototype.put;
+        IDBObjectStore.prototype.put = broken
+          ? () => {
+              throw new DOMException('The disk is full', 'QuotaExceededError');
+            }
+          : window.workingPut;
+      }, isBroken),
+  };
+}

@@ -1,0 +1,18 @@
+import { NumberField } from '../design-system/NumberField';
+import { formatNumber, nearestInRange, nearestTyped } from '../domain/numbers';
+
+/** A NumberField over a form's typed text. While that is empty, steps start `from` a value. */
+export function NumberEntry({ value, range, from, onChangeText, ...props }) {
+  return (
+    <NumberField
+      range={range}
+      text={value}
+      value={nearestTyped(value, range, from)}
+      onChangeText={onChangeText}
+      onChangeValue={number =>
+        onChangeText(formatNumber(nearestInRange(number, range)))
+      }
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import { Button } from '../../design-system/Button';
+import { closeSheet, openSheet } from '../../design-system/sheet/sheets';
+import { TextField } from '../../design-system/TextField';
+import { bagSchema, fieldProblems } from '../../domain/schema';
+import { useForm } from '../../hooks/useForm';
+import { t } from '../../i18n';
+import { addBag, renameBag } from '../../store/bagActions';
+
+function BagNameForm({ name, save }) {
+  const form = useForm({ name }, values => fieldProblems(bagSchema, values));
+  const submit = () => form.submit(values => save(values.name), closeSheet);
+  return (
+    <>
+      <TextField
+        {...form.field('name')}
+        label={t('bags:name')}
+        autoFocus
+        selectTextOnFocus
+        enterKeyHint="done"
+        onSubmitEditing={submit}
+      />
+      <Button kind="primary" label={t('save')} onPress={submit} />
+    </>
+  );
+}
+
+export const openNewBagSheet = () =>
+  openSheet({
+    title: t('bags:new'),
+    content: <BagNameForm name="" save={addBag} />,
+  });
+
+export const openRenameBagSheet = bag =>
+  openSheet({
+    title: t('bags:renameTitle'),
+    content: (
+      <BagNameForm name={bag.name} save={name => renameBag(bag.id, name)} />
+    ),
+  });

@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../design-system/Button';
+import { Icon } from '../../design-system/Icon';
+import { Title } from '../../design-system/Screen';
+import { choose } from '../../design-system/sheet/prompts';
+import { closeSheet } from '../../design-system/sheet/sheets';
+import { TOUCH } from '../../design-system/tokens';
+import { Touchable } from '../../design-system/Touchable';
+import { countsByBag } from '../../domain/bags';
+import { currentData } from '../../hooks/useData';
+import { activateBag } from '../../store/bagActions';
+
+const styles = StyleSheet.create({
+  // A full-size target around a title of the usual height.
+  switcher: {
+    maxWidth: '100%',
+    minHeight: TOUCH,
+    paddingVertical: 6,
+    marginVertical: -6,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+  },
+  name: { flexShrink: 1 },
+});
+
+/** The Bag's title, which changes the active bag. */
+export function BagSwitcher({ bag }) {
+  const { t } = useTranslation('bags');
+  const navigation = useNavigation();
+  const name = bag?.name ?? t('firstName');
+
+  function manage() {
+    closeSheet();
+    navigation.navigate('BagsManager');
+  }
+
+  async function switchBag() {
+    const { bags, discs } = currentData();
+    const id = await choose({
+      title: t('switchTitle'),
+      options: bags.map(other => ({
+        value: other.id,
+        label: other.name,
+        detail: t('discs:count', {
+          count: countsByBag(discs).get(other.id) ?? 0,
+        }),
+      })),
+      value: bag?.id,
+      footer: <Button label={t('manage')} onPress={manage} />,
+    });
+    if (id) activateBag(id);
+  }
+
+  return (
+    <Touchable
+      label={t('switch', { name })}
+      onPress={switchBag}
+      style={styles.switcher}
+    >
+      <Title numberOfLines={2} style={styles.name}>
+        {name}
+      </Title>
+      <Icon name="chevron-down" size={20} />
+    </Touchable>
+  );
+}

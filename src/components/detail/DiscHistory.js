@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { RowGroup, Section } from '../../design-system/Card';
+import { Row } from '../../design-system/Row';
+import { localDay } from '../../domain/dates';
+import { historyOf } from '../../domain/history';
+import { formatDay, t } from '../../i18n';
+
+const SHORT = 4;
+
+function titleOf({ status, fromStatus, reason, bag, wear, fromWear }) {
+  if (wear) return t('discs:history.wear', { fromWear, wear });
+  if (reason) return t(`discs:reason.${reason}`);
+  if (status === 'bag') return t('discs:history.bag', { bag });
+  return t(
+    fromStatus === 'retired' ? 'discs:history.restored' : 'discs:history.shelf',
+  );
+}
+
+export function DiscHistory({ disc }) {
+  const [showsAll, setShowsAll] = useState(false);
+  const lines = [
+    {
+      title: t('discs:history.added'),
+      day: localDay(new Date(disc.createdAt)),
+    },
+    ...historyOf(disc).map(entry => ({ ...entry, title: titleOf(entry) })),
+  ]
+    .map((line, key) => ({ ...line, key }))
+    .reverse();
+  const isCut = !showsAll && lines.length > SHORT + 1;
+
+  return (
+    <Section title={t('discs:detail.history')}>
+      <RowGroup>
+        {(isCut ? lines.slice(0, SHORT) : lines).map(
+          ({ key, title, note, day }) => (
+            <Row key={key} title={title} detail={note} value={formatDay(day)} />
+          ),
+        )}
+        {isCut && (
+          <Row
+            tone="accent"
+            title={t('discs:detail.showHistory', { count: lines.length })}
+            onPress={() => setShowsAll(true)}
+          />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../design-system/Card';
+import { Text } from '../../design-system/Text';
+import { space } from '../../design-system/tokens';
+import { useIsCramped } from '../../design-system/useIsCramped';
+import { DiscFlight } from '../discs/DiscFlight';
+import { FlightGrid } from '../discs/FlightTiles';
+import { StabilityChip } from '../discs/StabilityChip';
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  grid: { flex: 1 },
+  foot: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 6,
+  },
+  legend: { marginLeft: 'auto' },
+});
+
+export function FlightCard({ disc }) {
+  const { t } = useTranslation('discs');
+  const isWorn = disc.wear > 1;
+  return (
+    <Card padded>
+      <View style={styles.line}>
+        <View style={styles.grid}>
+          <FlightGrid disc={disc} />
+        </View>
+        <DiscFlight
+          disc={disc}
+          showWorn={isWorn}
+          width={useIsCramped() ? 96 : 140}
+          height={140}
+        />
+      </View>
+      <View style={styles.foot}>
+        <StabilityChip disc={disc} />
+        <Text variant="caption" tone="muted">
+          {t(`type.${disc.type}`)}
+        </Text>
+        {isWorn && (
+          <Text variant="caption" tone="muted" style={styles.legend}>
+            {t('detail.wornEstimate')}
+          </Text>
+        )}
+      </View>
+    </Card>
+  );
+}

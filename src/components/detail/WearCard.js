@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { IconButton } from '../../design-system/Button';
+import { Card } from '../../design-system/Card';
+import { Text } from '../../design-system/Text';
+import { space } from '../../design-system/tokens';
+import { RANGES } from '../../domain/vocabulary';
+import { haptics } from '../../services/haptics';
+import { stepWear } from '../../store/discActions';
+import { useWearBarStyles } from '../discs/wearBarStyles';
+
+const GLIDE = { transitionProperty: 'width', transitionDuration: 150 };
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: 12 },
+  gauge: { flex: 1, gap: space.sm, marginRight: space.xs },
+});
+
+export function WearCard({ disc: { id, wear } }) {
+  const { t } = useTranslation('discs');
+  const bar = useWearBarStyles();
+  const name = t('field.wear').toLowerCase();
+  const step = by => () => {
+    haptics.select();
+    stepWear(id, by);
+  };
+  return (
+    <Card padded style={styles.card}>
+      <View style={styles.gauge}>
+        <Text variant="strong" aria-live="polite">
+          {t('detail.wear', { wear })}
+          <Text
+            variant="caption"
+            tone="muted"
+          >{`  ${t(`wearName.${wear}`)}`}</Text>
+        </Text>
+        <View style={bar.track}>
+          <Animated.View
+            style={[bar.fill, GLIDE, { width: `${wear * 10}%` }]}
+          />
+        </View>
+      </View>
+      <IconButton
+        filled
+        icon="remove"
+        label={t('common:decrease', { name })}
+        disabled={wear === RANGES.wear.min}
+        onPress={step(-1)}
+      />
+      <IconButton
+        filled
+        icon="add"
+        label={t('common:increase', { name })}
+        disabled={wear === RANGES.wear.max}
+        onPress={step(1)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,106 @@
+import { memo, useCallback, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { CardSlice, SectionTitle } from '../../design-system/Card';
+import { List } from '../../design-system/List';
+import { commandsFor } from './discCommands';
+import { DiscRow } from './DiscRow';
+
+const styles = StyleSheet.create({
+  title: { paddingTop: 14, paddingBottom: 6 },
+});
+
+const isDisc = item => item !== undefined && !item.isTitle;
+const keyOf = item => item.id;
+const typeOf = item => (item.isTitle ? 'title' : 'disc');
+
+const itemsOf = sections =>
+  [].concat(
+    ...sections.map(({ key, title, discs }) =>
+      title
+        ? [{ id: key, isTitle: true, title, count: discs.length }].concat(discs)
+        : discs,
+    ),
+  );
+
+const Cell = memo(function Cell({
+  disc,
+  isFirst,
+  isLast,
+  swipe,
+  isSwiped,
+  ...rowProps
+}) {
+  const commands = swipe && commandsFor(disc);
+  const SwipeCommands = isSwiped && require('./SwipeCommands').SwipeCommands;
+  const runCommand = event =>
+    commands
+      .find(command => command.name === event.nativeEvent.actionName)
+      ?.run([disc]);
+  return (
+    <CardSlice
+      isFirst={isFirst}
+      isLast={isLast}
+      onStartShouldSetResponderCapture={swipe && (() => swipe.noteTouch(disc))}
+    >
+      <DiscRow
+        disc={disc}
+        accessibilityActions={commands?.map(({ name, label }) => ({
+          name,
+          label,
+        }))}
+        onAccessibilityAction={commands && runCommand}
+        {...rowProps}
+      />
+      {isSwiped && <SwipeCommands disc={disc} onChosen={swipe.close} />}
+    </CardSlice>
+  );
+});
+
+/**
+ * Any number of discs, in `sections` of `{ key, title, discs }`. `selectedIds` is
+ * a Set while discs are being chosen. Keep the handlers stable, so that rows are.
+ */
+export function DiscList({
+  sections,
+  selectedIds,
+  swipe,
+  swipedId,
+  showPlace,
+  onPress,
+  onLongPress,
+  ...listProps
+}) {
+  const items = useMemo(() => itemsOf(sections), [sections]);
+  const renderItem = useCallback(
+    ({ item, index }) =>
+      item.isTitle ? (
+        <SectionTitle
+          title={item.title}
+          aside={String(item.count)}
+          style={styles.title}
+        />
+      ) : (
+        <Cell
+          disc={item}
+          isFirst={!isDisc(items[index - 1])}
+          isLast={!isDisc(items[index + 1])}
+          selected={selectedIds?.has(item.id)}
+          swipe={swipe}
+          isSwiped={item.id === swipedId}
+          showPlace={showPlace}
+          onPress={onPress}
+          onLongPress={onLongPress}
+        />
+      ),
+    [items, selectedIds, swipe, swipedId, showPlace, onPress, onLongPress],
+  );
+  return (
+    <List
+      items={items}
+      renderItem={renderItem}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      {...listProps}
+    />
+  );
+}

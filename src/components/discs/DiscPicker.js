@@ -1,0 +1,31 @@
+import { useMemo, useState } from 'react';
+import { searchDiscs } from '../../domain/discLists';
+import { DiscList } from './DiscList';
+import { DiscSearch, NoMatches } from './DiscSearch';
+
+/** A DiscList under a search field. `empty` shows when there is nothing to search. */
+export function DiscPicker({ sections, empty, ...listProps }) {
+  const [query, setQuery] = useState('');
+  const found = useMemo(
+    () =>
+      sections
+        .map(section => ({
+          ...section,
+          discs: searchDiscs(section.discs, query),
+        }))
+        .filter(section => section.discs.length),
+    [sections, query],
+  );
+  const hasDiscs = sections.some(section => section.discs.length);
+  return (
+    <DiscList
+      showPlace
+      sections={found}
+      header={
+        hasDiscs ? <DiscSearch query={query} onChange={setQuery} /> : undefined
+      }
+      empty={hasDiscs ? <NoMatches onClear={() => setQuery('')} /> : empty}
+      {...listProps}
+    />
+  );
+}

@@ -1,0 +1,107 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { Icon } from '../../design-system/Icon';
+import { Text } from '../../design-system/Text';
+import { makeStyles } from '../../design-system/theme';
+import { Touchable } from '../../design-system/Touchable';
+import { useIsCramped } from '../../design-system/useIsCramped';
+import { findById } from '../../domain/data';
+import { twinNumbers } from '../../domain/twins';
+import { useData } from '../../hooks/useData';
+import { DiscSwatch } from './DiscSwatch';
+import { numberedName, placeOf, rowDetails, rowSentence } from './discWords';
+import { FlightGlyph } from './FlightDrawing';
+import { FlightTiles } from './FlightTiles';
+import { StabilityChip } from './StabilityChip';
+import { useWearBarStyles } from './wearBarStyles';
+
+const useStyles = makeStyles(theme => ({
+  row: {
+    minHeight: 66,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingLeft: 12,
+    paddingRight: 8,
+    paddingVertical: 9,
+  },
+  cramped: { gap: 6, paddingLeft: 8, paddingRight: 4 },
+  selected: { backgroundColor: theme.background },
+  body: { flex: 1, gap: 4 },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 6,
+  },
+  wear: { width: 36, marginLeft: 'auto' },
+  wearBelow: { width: '100%', height: 4, maxWidth: 110 },
+}));
+
+/**
+ * The one row of every list and picker. `selected` is true or false while discs
+ * are being chosen. The handlers are given the disc.
+ */
+export const DiscRow = memo(function DiscRow({
+  disc,
+  showPlace,
+  selected,
+  onPress,
+  onLongPress,
+  ...props
+}) {
+  const [styles, wearBar, isCramped] = [
+    useStyles(),
+    useWearBarStyles(),
+    useIsCramped(370),
+  ];
+  const name = numberedName(
+    disc,
+    useData(data => twinNumbers(data.discs).get(disc.id)),
+  );
+  const bagName = useData(data =>
+    showPlace ? findById(data.bags, disc.bagId)?.name : undefined,
+  );
+  const details = rowDetails(disc, showPlace && placeOf(disc, bagName));
+
+  return (
+    <Touchable
+      label={rowSentence(disc, { name, details })}
+      selected={selected}
+      onPress={() => onPress(disc)}
+      onLongPress={onLongPress && (() => onLongPress(disc))}
+      style={[
+        styles.row,
+        isCramped && styles.cramped,
+        selected && styles.selected,
+      ]}
+      {...props}
+    >
+      <DiscSwatch color={disc.color} />
+      <View style={styles.body}>
+        <Text variant="strong">
+          {name}
+          <Text variant="caption" tone="muted">{`  ${details}`}</Text>
+        </Text>
+        <View style={styles.facts}>
+          <FlightTiles disc={disc} />
+          <StabilityChip disc={disc} />
+          <View
+            style={[wearBar.track, isCramped ? styles.wearBelow : styles.wear]}
+          >
+            <View style={[wearBar.fill, { width: `${disc.wear * 10}%` }]} />
+          </View>
+        </View>
+      </View>
+      {selected === undefined ? (
+        <FlightGlyph disc={disc} />
+      ) : (
+        <Icon
+          name={selected ? 'checkmark-circle' : 'ellipse-outline'}
+          size={26}
+          tone={selected ? 'accent' : 'muted'}
+        />
+      )}
+    </Touchable>
+  );
+});

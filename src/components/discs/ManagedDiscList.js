@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo, useRef, useState } from 'react';
+import { haptics } from '../../services/haptics';
+import { DiscList } from './DiscList';
+import { SwipeArea } from './SwipeArea';
+
+/** A list whose discs open on a tap, offer commands on a swipe, and join a `selection`. */
+export function ManagedDiscList({ selection, ...props }) {
+  const navigation = useNavigation();
+  const { ids, isActive, toggle } = selection;
+  const [swipedId, setSwipedId] = useState(null);
+  const touch = useRef({});
+
+  const swipe = useMemo(
+    () => ({
+      noteTouch(disc) {
+        touch.current = { id: disc.id };
+        return false;
+      },
+      close: () => setSwipedId(null),
+    }),
+    [],
+  );
+
+  const onSwipe = useCallback(direction => {
+    touch.current.hasSwiped = true;
+    setSwipedId(direction === 'left' ? touch.current.id : null);
+  }, []);
+
+  const onPress = useCallback(
+    disc => {
+      // A browser also clicks the row on which a swipe ends.
+      const { hasSwiped } = touch.current;
+      touch.current = {};
+      if (hasSwiped) return;
+      swipe.close();
+      if (isActive) toggle(disc);
+      else navigation.navigate('DiscDetail', { id: disc.id });
+    },
+    [isActive, navigation, swipe, toggle],
+  );
+
+  const onLongPress = useCallback(
+    disc => {
+      haptics.select();
+      swipe.close();
+      toggle(disc);
+    },
+    [swipe, toggle],
+  );
+
+  return (
+    <SwipeArea onSwipe={onSwipe}>
+      <DiscList
+        selectedIds={ids}
+        swipe={isActive ? undefined : swipe}
+        swipedId={isActive ? null : swipedId}
+        onPress={onPress}
+        onLongPress={onLongPress}
+        onScrollBeginDrag={swipe.close}
+        {...props}
+      />
+    </SwipeArea>
+  );
+}

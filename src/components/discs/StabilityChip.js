@@ -1,0 +1,29 @@
+import { Text } from '../../design-system/Text';
+import { makeStyles } from '../../design-system/theme';
+import { stabilityOf } from '../../domain/flight';
+import { STABILITIES } from '../../domain/vocabulary';
+import { t } from '../../i18n';
+
+const useStyles = makeStyles(theme =>
+  Object.fromEntries(
+    STABILITIES.map(stability => [
+      stability,
+      {
+        backgroundColor: theme[`${stability}Fill`],
+        borderRadius: 11,
+        overflow: 'hidden',
+        paddingHorizontal: 7,
+        paddingVertical: 3,
+      },
+    ]),
+  ),
+);
+
+export function StabilityChip({ disc }) {
+  const stability = stabilityOf(disc);
+  return (
+    <Text variant="chip" tone={stability} style={useStyles()[stability]}>
+      {t(`discs:stability.${stability}`)}
+    </Text>
+  );
+}

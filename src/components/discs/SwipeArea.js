@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+import {
+  GestureDetector,
+  GestureHandlerRootView,
+  usePanGesture,
+} from 'react-native-gesture-handler';
+
+const DISTANCE = 20;
+const styles = StyleSheet.create({ fill: { flex: 1 } });
+
+/** One gesture for a whole list, which costs far less than one in each row. */
+export function SwipeArea({ onSwipe, children }) {
+  const pan = usePanGesture({
+    activeOffsetX: [-DISTANCE, DISTANCE],
+    failOffsetY: [-DISTANCE / 2, DISTANCE / 2],
+    disableReanimated: true,
+    onActivate: event => onSwipe(event.velocityX < 0 ? 'left' : 'right'),
+  });
+  return (
+    <GestureHandlerRootView style={styles.fill}>
+      <GestureDetector gesture={pan} touchAction="pan-y" userSelect="auto">
+        <View collapsable={false} style={styles.fill}>
+          {children}
+        </View>
+      </GestureDetector>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,11 @@
+import { makeStyles } from '../../design-system/theme';
+
+export const useWearBarStyles = makeStyles(theme => ({
+  track: {
+    height: 6,
+    borderRadius: 3,
+    backgroundColor: theme.track,
+    overflow: 'hidden',
+  },
+  fill: { height: 6, borderRadius: 3, backgroundColor: theme.muted },
+}));

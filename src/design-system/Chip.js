@@ -1,0 +1,39 @@
+import { View } from 'react-native';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { makeStyles } from './theme';
+import { radius, space, TOUCH } from './tokens';
+import { Touchable } from './Touchable';
+
+const useStyles = makeStyles(theme => ({
+  target: { minHeight: TOUCH, minWidth: TOUCH, justifyContent: 'center' },
+  chip: {
+    minHeight: 36,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    paddingHorizontal: 12,
+    backgroundColor: theme.surface,
+    borderColor: theme.line,
+    borderWidth: 1,
+    borderRadius: radius.round,
+  },
+  active: { backgroundColor: theme.inverse, borderColor: theme.inverse },
+}));
+
+/** A small pill-shaped button, filled while `active`. */
+export function Chip({ text, label = text, icon, active, onPress }) {
+  const styles = useStyles();
+  const tone = active ? 'onInverse' : 'text';
+  return (
+    <Touchable label={label} onPress={onPress} style={styles.target}>
+      <View style={[styles.chip, active && styles.active]}>
+        <Text variant="control" tone={tone}>
+          {text}
+        </Text>
+        {icon && <Icon name={icon} size={14} tone={tone} />}
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,108 @@
+import Slider from '@react-native-community/slider';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+import { IconButton } from './Button';
+import { Input } from './Input';
+import { tabular, Text } from './Text';
+import { FieldError } from './TextField';
+import { useTextScale } from './textScale';
+import { useTheme } from './theme';
+import { space, TOUCH } from './tokens';
+import { useIsCramped } from './useIsCramped';
+
+const styles = StyleSheet.create({
+  field: { gap: space.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  label: { width: 58 },
+  slider: { flex: 1, height: TOUCH },
+  input: {
+    ...tabular,
+    minHeight: TOUCH,
+    paddingHorizontal: 0,
+    textAlign: 'center',
+  },
+});
+
+// The iOS decimal pad has no minus key.
+const SIGNED_KEYS = Platform.select({
+  ios: 'numbers-and-punctuation',
+  android: 'numeric',
+  default: 'default',
+});
+
+function keysFor({ min, step }) {
+  if (min < 0) return SIGNED_KEYS;
+  return step === 1 ? 'number-pad' : 'decimal-pad';
+}
+
+/**
+ * A number with a slider, − and + buttons and a text field. `text` is what is typed,
+ * and `value` the nearest number in `range`, from which the buttons step.
+ */
+export function NumberField({
+  label,
+  range,
+  text,
+  value,
+  error,
+  onChangeText,
+  onChangeValue,
+  ...props
+}) {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const isCramped = useIsCramped();
+  const width = 54 * Math.min(1.6, useTextScale());
+  const name = label.toLowerCase();
+  const title = (
+    <Text aria-hidden style={!isCramped && styles.label}>
+      {label}
+    </Text>
+  );
+  return (
+    <View style={styles.field}>
+      {isCramped && title}
+      <View style={styles.line}>
+        {!isCramped && title}
+        <IconButton
+          filled
+          icon="remove"
+          label={t('decrease', { name })}
+          onPress={() => onChangeValue(value - range.step)}
+        />
+        {/* The buttons and the field serve screen readers, and say the true value. */}
+        <View aria-hidden style={styles.slider}>
+          <Slider
+            minimumValue={range.min}
+            maximumValue={range.max}
+            step={range.step}
+            value={value}
+            onValueChange={next => next !== value && onChangeValue(next)}
+            tapToSeek
+            thumbTintColor={theme.accent}
+            minimumTrackTintColor={theme.track}
+            maximumTrackTintColor={theme.track}
+            style={styles.slider}
+          />
+        </View>
+        <IconButton
+          filled
+          icon="add"
+          label={t('increase', { name })}
+          onPress={() => onChangeValue(value + range.step)}
+        />
+        <Input
+          label={label}
+          invalid={Boolean(error)}
+          value={text}
+          onChangeText={onChangeText}
+          keyboardType={keysFor(range)}
+          selectTextOnFocus
+          style={[styles.input, { width }]}
+          {...props}
+        />
+      </View>
+      <FieldError error={error} />
+    </View>
+  );
+}

@@ -1,0 +1,109 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, IconButton } from './Button';
+import { Heading, Text } from './Text';
+import { makeStyles } from './theme';
+import { COLUMN, space, TOUCH } from './tokens';
+import { useIsCramped } from './useIsCramped';
+
+const useStyles = makeStyles(theme => ({
+  screen: { flex: 1, alignItems: 'center', backgroundColor: theme.background },
+  column: { flex: 1, width: '100%', maxWidth: COLUMN },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.md,
+    paddingRight: space.sm,
+    paddingTop: space.sm,
+    paddingBottom: space.xs,
+    minHeight: 68,
+  },
+  titles: { flex: 1, alignItems: 'flex-start' },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 52,
+    paddingHorizontal: space.sm,
+  },
+  side: { flexDirection: 'row', minWidth: 76, minHeight: TOUCH },
+  end: { justifyContent: 'flex-end' },
+  barTitle: { flex: 1, textAlign: 'center' },
+}));
+
+/** Keeps content clear of the system's bars. A `modal` has no tab bar beneath it to do so. */
+export function Screen({ modal, children }) {
+  const styles = useStyles();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const insets = {
+    paddingTop: top,
+    paddingRight: right,
+    paddingLeft: left,
+    paddingBottom: modal ? bottom : 0,
+  };
+  return (
+    <View style={[styles.screen, insets]}>
+      <View style={styles.column}>{children}</View>
+    </View>
+  );
+}
+
+// A title is large already, so it grows less than other text.
+export function Title(props) {
+  return (
+    <Heading variant={useIsCramped(260) ? 'heading' : 'title'} {...props} />
+  );
+}
+
+/** A tab's large title (text, or an element), with icon buttons as `children`. */
+export function TabHeader({ title, subtitle, children }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        {typeof title === 'string' ? <Title>{title}</Title> : title}
+        {subtitle ? (
+          <Text variant="caption" tone="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** The top of a pushed screen, or with `cancel` of a modal one. `children` go at its end. */
+export function TopBar({ title, cancel, onBack, children }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const isCramped = useIsCramped(260);
+  const goBack = onBack ?? (() => navigation.goBack());
+  const side = [styles.side, isCramped && { minWidth: TOUCH }];
+  return (
+    <View style={styles.bar}>
+      <View style={side}>
+        {cancel && !isCramped ? (
+          <Button kind="plain" label={t('cancel')} onPress={goBack} />
+        ) : (
+          <IconButton
+            label={t(cancel ? 'cancel' : 'back')}
+            icon={cancel ? 'close' : 'chevron-back'}
+            tone="text"
+            onPress={goBack}
+          />
+        )}
+      </View>
+      {title ? (
+        <Heading variant="strong" numberOfLines={2} style={styles.barTitle}>
+          {title}
+        </Heading>
+      ) : (
+        <View style={styles.barTitle} />
+      )}
+      <View style={[side, styles.end]}>{children}</View>
+    </View>
+  );
+}

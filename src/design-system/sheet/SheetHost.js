@@ -1,0 +1,42 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { onBackPress } from '../backPress';
+import { closeSheet, useSheet } from './sheets';
+
+const LEAVING_MS = 220;
+const styles = StyleSheet.create({ app: { flex: 1 } });
+
+/** Wraps the app, which is out of reach while a sheet is open over it. */
+export function SheetHost({ children }) {
+  const { sheet, isOpen } = useSheet();
+
+  useEffect(() => {
+    if (!sheet) return undefined;
+    if (isOpen) return onBackPress(closeSheet);
+    sheet.returnFocus();
+    const timer = setTimeout(
+      () => useSheet.setState({ sheet: null }),
+      LEAVING_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [sheet, isOpen]);
+
+  const SheetFrame = sheet && require('./SheetFrame').SheetFrame;
+  return (
+    <>
+      <View
+        aria-hidden={isOpen}
+        inert={isOpen}
+        collapsable={false}
+        style={styles.app}
+      >
+        {children}
+      </View>
+      {sheet && (
+        <SheetFrame key={sheet.key} title={sheet.title} isOpen={isOpen}>
+          {sheet.content}
+        </SheetFrame>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import { t } from '../../i18n';
+import { Button, ButtonRow } from '../Button';
+import { RowGroup } from '../Card';
+import { ChoiceRow } from '../Row';
+import { Text } from '../Text';
+import { closeSheet, openSheet } from './sheets';
+
+/** Resolves to what `build(answer)` answers, or to undefined if the sheet is dismissed. */
+const ask = (title, build) =>
+  new Promise(resolve => {
+    const answer = value => {
+      resolve(value);
+      closeSheet();
+    };
+    openSheet({ title, content: build(answer), onClose: resolve });
+  });
+
+/** Asks before something permanent. `body` is text or an element. Resolves to true on `action`. */
+export const confirm = ({ title, body, action, cancel = t('cancel') }) =>
+  ask(title, answer => (
+    <>
+      {typeof body === 'string' ? <Text>{body}</Text> : body}
+      <ButtonRow>
+        <Button grow label={cancel} onPress={closeSheet} />
+        <Button
+          grow
+          kind="danger"
+          label={action}
+          onPress={() => answer(true)}
+        />
+      </ButtonRow>
+    </>
+  ));
+
+/** Offers `options` of `{ value, label, detail }`, with `value` ticked, over an optional `footer`. */
+export const choose = ({ title, options, value, footer }) =>
+  ask(title, answer => (
+    <>
+      {options.length > 0 && (
+        <RowGroup role="radiogroup" aria-label={title}>
+          {options.map(option => (
+            <ChoiceRow
+              key={String(option.value)}
+              title={option.label}
+              detail={option.detail}
+              checked={option.value === value}
+              onPress={() => answer(option.value)}
+            />
+          ))}
+        </RowGroup>
+      )}
+      {footer}
+    </>
+  ));

@@ -1,0 +1,33 @@
+import { Keyboard } from 'react-native';
+import { create } from 'zustand';
+import { rememberFocus } from '../focus';
+
+// One sheet at a time, drawn by SheetHost over the whole app. A native modal would
+// hide the toasts, and iOS refuses to present one while another is leaving.
+export const useSheet = create(() => ({ sheet: null, isOpen: false }));
+
+let count = 0;
+
+/**
+ * Shows `content` under `title`, in place of any other sheet. `onClose` is
+ * called however the sheet goes.
+ */
+export function openSheet({ title, content, onClose }) {
+  const { sheet, isOpen } = useSheet.getState();
+  if (isOpen) sheet.onClose?.();
+  const returnFocus = isOpen ? sheet.returnFocus : rememberFocus();
+  Keyboard.dismiss();
+  count += 1;
+  useSheet.setState({
+    sheet: { key: count, title, content, onClose, returnFocus },
+    isOpen: true,
+  });
+}
+
+export function closeSheet() {
+  const { sheet, isOpen } = useSheet.getState();
+  if (!isOpen) return;
+  Keyboard.dismiss();
+  useSheet.setState({ isOpen: false });
+  sheet.onClose?.();
+}

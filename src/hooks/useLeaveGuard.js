@@ -1,0 +1,27 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { confirm } from '../design-system/sheet/prompts';
+import { t } from '../i18n';
+
+const confirmDiscard = () =>
+  confirm({
+    title: t('discard.title'),
+    action: t('discard.confirm'),
+    cancel: t('discard.keep'),
+  });
+
+/** Asks before a screen with changes is left. Gives the way out for after a save. */
+export function useLeaveGuard(isChanged) {
+  const navigation = useNavigation();
+  const isSaved = useRef(false);
+
+  usePreventRemove(isChanged, async ({ data }) => {
+    if (isSaved.current || (await confirmDiscard()))
+      navigation.dispatch(data.action);
+  });
+
+  return () => {
+    isSaved.current = true;
+    navigation.goBack();
+  };
+}

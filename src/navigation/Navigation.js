@@ -1,0 +1,71 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import { useTheme } from '../design-system/theme';
+import { MODALS, PUSHED, TABS } from './routes';
+import { TabBar } from './TabBar';
+import { useWarmUp } from './useWarmUp';
+
+const Stack = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
+
+const NO_HEADER = { headerShown: false };
+// Not the system's modal presentation, which would cover our sheets and toasts on iOS.
+const AS_MODAL = {
+  animation: 'slide_from_bottom',
+  animationDuration: 250,
+  gestureEnabled: false,
+};
+const KEEP_TITLE = { enabled: false };
+
+const screensOf = (routes, options) =>
+  Object.entries(routes).map(([name, load]) => (
+    <Stack.Screen
+      key={name}
+      name={name}
+      getComponent={load}
+      options={options}
+    />
+  ));
+
+function TabStack({ route }) {
+  return (
+    <Stack.Navigator screenOptions={NO_HEADER}>
+      {screensOf({ [`${route.name}Home`]: TABS[route.name].load, ...PUSHED })}
+    </Stack.Navigator>
+  );
+}
+
+const renderTabBar = props => <TabBar {...props} />;
+
+function Tabs() {
+  return (
+    <Tab.Navigator screenOptions={NO_HEADER} tabBar={renderTabBar}>
+      {Object.keys(TABS).map(name => (
+        <Tab.Screen key={name} name={name} component={TabStack} />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+export function Navigation() {
+  useWarmUp();
+  const { isDark, background } = useTheme();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: { ...DefaultTheme.colors, background },
+    }),
+    [isDark, background],
+  );
+  return (
+    <NavigationContainer theme={theme} documentTitle={KEEP_TITLE}>
+      <Stack.Navigator screenOptions={NO_HEADER}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        {screensOf(MODALS, AS_MODAL)}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

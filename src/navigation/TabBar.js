@@ -1,0 +1,90 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import { Icon } from '../design-system/Icon';
+import { Text } from '../design-system/Text';
+import { makeStyles } from '../design-system/theme';
+import { COLUMN } from '../design-system/tokens';
+import { Touchable } from '../design-system/Touchable';
+import { TABS } from './routes';
+
+const useStyles = makeStyles(theme => ({
+  bar: {
+    alignItems: 'center',
+    backgroundColor: theme.surface,
+    borderTopWidth: 1,
+    borderColor: theme.line,
+  },
+  tabs: { flexDirection: 'row', width: '100%', maxWidth: COLUMN },
+  tab: {
+    flex: 1,
+    minHeight: 58,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
+  // As in the system's tab bars, five labels keep one size so that they fit.
+  label: { fontSize: 11.5, lineHeight: 15 },
+}));
+
+function useIsKeyboardUp() {
+  const [isUp, setUp] = useState(false);
+  useEffect(() => {
+    const subscriptions = Object.entries({
+      keyboardWillShow: true,
+      keyboardDidShow: true,
+      keyboardWillHide: false,
+      keyboardDidHide: false,
+    }).map(([event, value]) => Keyboard.addListener(event, () => setUp(value)));
+    return () => subscriptions.forEach(subscription => subscription.remove());
+  }, []);
+  return isUp;
+}
+
+export function TabBar({ state, navigation, insets }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  if (useIsKeyboardUp()) return null;
+
+  function open({ key, name }, isCurrent) {
+    // On its own tab, this event takes the stack back to its first screen.
+    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    if (!isCurrent) navigation.navigate(name);
+  }
+
+  return (
+    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map((route, at) => {
+          const isCurrent = at === state.index;
+          const [label, { icon }] = [t(`tabs.${route.name}`), TABS[route.name]];
+          const tone = isCurrent ? 'accent' : 'muted';
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              label={label}
+              aria-selected={isCurrent}
+              onPress={() => open(route, isCurrent)}
+              style={styles.tab}
+            >
+              <Icon
+                name={isCurrent ? icon : `${icon}-outline`}
+                size={24}
+                tone={tone}
+              />
+              <Text
+                variant="chip"
+                tone={tone}
+                allowFontScaling={false}
+                style={styles.label}
+              >
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,29 @@
+// Each screen is loaded when it is first shown, which keeps it off the launch path.
+
+export const TABS = {
+  Bag: {
+    icon: 'bag',
+    load: () => require('../screens/bag/BagScreen').BagScreen,
+  },
+  Collection: {
+    icon: 'albums',
+    load: () =>
+      require('../screens/collection/CollectionScreen').CollectionScreen,
+  },
+};
+
+/** Pushed within whichever tab opens them. */
+export const PUSHED = {
+  DiscDetail: () =>
+    require('../screens/disc/DiscDetailScreen').DiscDetailScreen,
+  BagsManager: () =>
+    require('../screens/bag/BagsManagerScreen').BagsManagerScreen,
+};
+
+/** Editors and pickers, which cover the tabs. */
+export const MODALS = {
+  DiscEditor: () =>
+    require('../screens/disc/DiscEditorScreen').DiscEditorScreen,
+  AddFromCollection: () =>
+    require('../screens/bag/AddFromCollectionScreen').AddFromCollectionScreen,
+};

@@ -1,0 +1,68 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { DiscPicker } from '../../components/discs/DiscPicker';
+import { Button } from '../../design-system/Button';
+import { EmptyState } from '../../design-system/EmptyState';
+import { Screen, TopBar } from '../../design-system/Screen';
+import { space } from '../../design-system/tokens';
+import { ACTIVE_BAG } from '../../domain/bags';
+import { discsOutside } from '../../domain/discLists';
+import { currentData } from '../../hooks/useData';
+import { useOnce } from '../../hooks/useOnce';
+import { useSelection } from '../../hooks/useSelection';
+import { moveDiscs } from '../../store/discActions';
+
+const styles = StyleSheet.create({
+  add: { marginHorizontal: space.md, marginVertical: space.sm },
+});
+
+export function AddFromCollectionScreen({ navigation }) {
+  const { t } = useTranslation('bags');
+  // As they were on opening, so that the list holds still while the screen leaves.
+  const [{ discs, settings }] = useState(currentData);
+  const sections = useMemo(() => {
+    const { onShelf, inOtherBags } = discsOutside(discs, settings.activeBagId);
+    return [
+      { key: 'shelf', title: t('onShelf'), discs: onShelf },
+      { key: 'bags', title: t('inOtherBags'), discs: inOtherBags },
+    ];
+  }, [discs, settings, t]);
+  const { ids, toggle, select } = useSelection(new Set());
+
+  const add = useOnce(async () => {
+    if (!(await moveDiscs([...ids], ACTIVE_BAG))) return;
+    select();
+    navigation.goBack();
+  });
+
+  return (
+    <Screen modal>
+      <TopBar cancel title={t('addFromCollection')} />
+      <DiscPicker
+        sections={sections}
+        selectedIds={ids}
+        onPress={toggle}
+        empty={
+          <EmptyState icon="albums-outline" title={t('nothingToAdd')}>
+            <Button
+              label={t('createDisc')}
+              onPress={() =>
+                navigation.replace('DiscEditor', {
+                  bagId: settings.activeBagId ?? ACTIVE_BAG,
+                })
+              }
+            />
+          </EmptyState>
+        }
+      />
+      <Button
+        kind="primary"
+        label={ids.size ? t('addCount', { count: ids.size }) : t('add')}
+        disabled={!ids.size}
+        onPress={add}
+        style={styles.add}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../design-system/Button';
+import { EmptyState } from '../../design-system/EmptyState';
+import { Page } from '../../design-system/Page';
+import { Screen } from '../../design-system/Screen';
+import { confirm } from '../../design-system/sheet/prompts';
+import { EMPTY_DATA } from '../../domain/data';
+import { Problem } from '../../domain/problem';
+import { describeProblem } from '../../i18n';
+import { saveRawData } from '../../store/fileActions';
+import { replaceAllData } from '../../store/settingsActions';
+import { reload, useStore } from '../../store/store';
+
+function kindOf(fault) {
+  if (!(fault instanceof Problem)) return 'failed';
+  return fault.code === 'newerVersion' ? 'newer' : 'damaged';
+}
+
+export function UnreadableDataScreen() {
+  const { t } = useTranslation();
+  const fault = useStore(state => state.fault);
+  const kind = kindOf(fault);
+  const cause = kind === 'failed' ? '' : `${describeProblem(fault)}. `;
+
+  async function startEmpty() {
+    const isSure = await confirm({
+      title: t('unreadable.confirmTitle'),
+      body: t('unreadable.confirmBody'),
+      action: t('unreadable.erase'),
+    });
+    if (isSure) replaceAllData(EMPTY_DATA);
+  }
+
+  return (
+    <Screen modal>
+      <Page>
+        <EmptyState
+          isScreen
+          icon="warning-outline"
+          title={t(`unreadable.${kind}`)}
+          detail={cause + t('unreadable.untouched')}
+        >
+          <Button kind="primary" label={t('tryAgain')} onPress={reload} />
+          <Button label={t('unreadable.saveRaw')} onPress={saveRawData} />
+          <Button
+            kind="danger"
+            label={t('unreadable.startEmpty')}
+            onPress={startEmpty}
+          />
+        </EmptyState>
+      </Page>
+    </Screen>
+  );
+}
