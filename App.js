@@ -8,6 +8,7 @@ import { Notices } from './src/components/app/Notices';
 import { SheetHost } from './src/design-system/sheet/SheetHost';
 import { makeStyles, ThemeProvider, useTheme } from './src/design-system/theme';
 import { useSetting } from './src/hooks/useData';
+import { useWatchSync } from './src/hooks/useWatchSync';
 import { Navigation } from './src/navigation/Navigation';
 import { CrashScreen } from './src/screens/recovery/CrashScreen';
 import { useStore } from './src/store/store';
@@ -47,6 +48,7 @@ function Frame() {
 }
 
 export function App() {
+  useWatchSync();
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <ThemeProvider name={useSetting('theme')}>

@@ -7,6 +7,7 @@ import common from './en/common.json';
 import discs from './en/discs.json';
 import problems from './en/problems.json';
 import spreadsheet from './en/spreadsheet.json';
+import watch from './en/watch.json';
 
 i18next.use(initReactI18next).init({
   lng: 'en',
@@ -19,6 +20,7 @@ i18next.use(initReactI18next).init({
       discs,
       problems,
       spreadsheet,
+      watch,
     },
   },
   interpolation: { escapeValue: false },
