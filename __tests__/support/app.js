@@ -1,4 +1,10 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 import { App } from '../../App';
 import { useSheet } from '../../src/design-system/sheet/sheets';
 import { useDrafts } from '../../src/store/drafts';
@@ -30,7 +36,7 @@ export const control = (name, role = 'button') =>
   screen.getByRole(role, { name });
 
 export async function tap(name, role) {
-  await fireEvent.press(control(name, role));
+  await userEvent.press(control(name, role));
   await settle();
 }
 

@@ -1,7 +1,7 @@
-import { execFileSync } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import path from 'node:path';
+import { chromiumPath } from '../../scripts/chromium';
 import { writeData } from '../../src/store/layout';
 
 // The production build in Chromium, for browser tests, screenshots and benchmarks.
@@ -16,16 +16,7 @@ const TYPES = {
 export const PHONE = { width: 390, height: 844 };
 
 export const chromiumOptions = () => ({
-  executablePath:
-    process.env.CHROMIUM ??
-    execFileSync(
-      'sh',
-      [
-        '-c',
-        'command -v chromium || command -v chromium-browser || command -v google-chrome',
-      ],
-      { encoding: 'utf8' },
-    ).trim(),
+  executablePath: chromiumPath(),
   args: ['--disable-gpu', '--disable-quic', '--disable-background-networking'],
 });
 

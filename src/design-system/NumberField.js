@@ -54,6 +54,8 @@ export function NumberField({
   const isCramped = useIsCramped();
   const width = 54 * Math.min(1.6, useTextScale());
   const name = label.toLowerCase();
+  // The slider takes a value of 0 for no value, so it counts notches from 1.
+  const notchOf = number => 1 + (number - range.min) / range.step;
   const title = (
     <Text aria-hidden style={!isCramped && styles.label}>
       {label}
@@ -73,11 +75,14 @@ export function NumberField({
         {/* The buttons and the field serve screen readers, and say the true value. */}
         <View aria-hidden style={styles.slider}>
           <Slider
-            minimumValue={range.min}
-            maximumValue={range.max}
-            step={range.step}
-            value={value}
-            onValueChange={next => next !== value && onChangeValue(next)}
+            minimumValue={1}
+            maximumValue={notchOf(range.max)}
+            step={1}
+            value={notchOf(value)}
+            onValueChange={notch =>
+              notch !== notchOf(value) &&
+              onChangeValue(range.min + (notch - 1) * range.step)
+            }
             tapToSeek
             thumbTintColor={theme.accent}
             minimumTrackTintColor={theme.track}

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
@@ -10,11 +11,16 @@ const styles = StyleSheet.create({ fill: { flex: 1 } });
 
 /** One gesture for a whole list, which costs far less than one in each row. */
 export function SwipeArea({ onSwipe, children }) {
+  const startX = useRef(0);
   const pan = usePanGesture({
     activeOffsetX: [-DISTANCE, DISTANCE],
     failOffsetY: [-DISTANCE / 2, DISTANCE / 2],
     disableReanimated: true,
-    onActivate: event => onSwipe(event.velocityX < 0 ? 'left' : 'right'),
+    onBegin: event => {
+      startX.current = event.absoluteX;
+    },
+    onActivate: event =>
+      onSwipe(event.absoluteX < startX.current ? 'left' : 'right'),
   });
   return (
     <GestureHandlerRootView style={styles.fill}>
