@@ -22,6 +22,9 @@ export const PUSHED = {
 
 /** Editors and pickers, which cover the tabs. */
 export const MODALS = {
+  SpreadsheetPreview: () =>
+    require('../screens/settings/SpreadsheetPreviewScreen')
+      .SpreadsheetPreviewScreen,
   DiscEditor: () =>
     require('../screens/disc/DiscEditorScreen').DiscEditorScreen,
   AddFromCollection: () =>

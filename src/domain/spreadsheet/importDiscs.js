@@ -1,5 +1,7 @@
 import { addBag, ACTIVE_BAG, resolveBag } from '../bags';
 import { addDiscs } from '../discs';
+import { Problem } from '../problem';
+import { MAX_DISCS } from '../vocabulary';
 
 /** Bags are told apart by name, whatever its case. */
 export const bagKey = name => name.toLowerCase();
@@ -30,17 +32,24 @@ export function importDiscs(data, discs, ctx) {
   return addDiscs(next, entries, ctx);
 }
 
-/** How many of a plan's discs go where, and the bags that would be created. */
-export function destinations(discs, bags) {
+/**
+ * How many of a plan's discs go where, the bags that it would create, how many
+ * rows it leaves out, and the `problem` that would stop it, if any.
+ */
+export function summarize(plan, data) {
   const counts = { bag: 0, shelf: 0, retired: 0 };
-  const known = new Set(bags.map(bag => bagKey(bag.name)));
+  const known = new Set(data.bags.map(bag => bagKey(bag.name)));
   const newBags = [];
-  for (const { status, inBag } of discs) {
+  for (const { status, inBag } of plan.discs) {
     counts[status] += 1;
     if (inBag && !known.has(bagKey(inBag))) {
       known.add(bagKey(inBag));
       newBags.push(inBag);
     }
   }
-  return { counts, newBags };
+  const room = MAX_DISCS - data.discs.length;
+  const problem =
+    plan.discs.length > room &&
+    new Problem('spreadsheet:summary.tooMany', { max: MAX_DISCS, room });
+  return { counts, newBags, leftOut: plan.leftOut, problem };
 }

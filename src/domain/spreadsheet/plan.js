@@ -81,6 +81,7 @@ export function planImport(table, choices, { owned, today, describeNumbers }) {
   const isOwned = ownedMatcher(owned);
   const discs = [];
   const refusals = [];
+  let leftOut = 0;
   const questions = new Map();
   const unknownMolds = new Map();
   const remarks = new Map();
@@ -103,7 +104,8 @@ export function planImport(table, choices, { owned, today, describeNumbers }) {
       if (isTwice) ask('alreadyOwned', { name: disc.name });
       if (!isTwice || choices.alreadyOwned === 'add') discs.push(disc);
     }
-    if (discs.length > countBefore)
+    if (discs.length === countBefore) leftOut += 1;
+    else
       for (const { code, from, to } of result.remarks)
         remark(code, { row, from, to });
   }
@@ -112,6 +114,7 @@ export function planImport(table, choices, { owned, today, describeNumbers }) {
 
   return {
     discs,
+    leftOut,
     refusals,
     unknownMolds: [...unknownMolds.values()],
     questions: Object.keys(QUESTIONS).flatMap(key => questions.get(key) ?? []),

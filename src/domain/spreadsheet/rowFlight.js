@@ -13,7 +13,7 @@ const SAME_MOLD_SPEED_GAP = 2;
 const distanceFromRange = (number, { min, max }) =>
   Math.max(min - number, number - max, 0);
 
-const flightText = numbers =>
+export const flightText = numbers =>
   FLIGHT_FIELDS.map(field => formatNumber(numbers[field])).join(' / ');
 
 const isComplete = numbers => FLIGHT_FIELDS.every(field => field in numbers);

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../design-system/Card';
+import { Heading, Text } from '../../design-system/Text';
+import { STATUSES } from '../../domain/vocabulary';
+import { describeProblem, formatDay } from '../../i18n';
+import { quote, someOf } from './wording';
+
+export function ImportSummary({ file, count, summary }) {
+  const { t } = useTranslation('spreadsheet');
+  const { counts, newBags, leftOut, problem } = summary;
+  const lines = [
+    STATUSES.filter(status => counts[status])
+      .map(status => t(`summary.${status}`, { count: counts[status] }))
+      .join(' · '),
+    newBags.length > 0 &&
+      t('summary.newBags', {
+        count: newBags.length,
+        names: someOf(newBags, 3),
+      }),
+    leftOut > 0 && t('summary.leftOut', { count: leftOut }),
+  ].filter(Boolean);
+
+  return (
+    <Card padded>
+      <Text variant="caption" tone="muted">
+        {quote(file.name)}
+      </Text>
+      <Heading level={2} variant="heading" aria-live="polite">
+        {t('summary.count', { count })}
+      </Heading>
+      {lines.length > 0 && <Text tone="muted">{lines.join('\n')}</Text>}
+      {file.importedOn && (
+        <Text variant="strong" tone="accent">
+          {t('summary.importedBefore', { day: formatDay(file.importedOn) })}
+        </Text>
+      )}
+      {problem && (
+        <Text variant="strong" tone="danger">
+          {describeProblem(problem)}
+        </Text>
+      )}
+    </Card>
+  );
+}

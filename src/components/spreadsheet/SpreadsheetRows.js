@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../design-system/Button';
+import { RowGroup } from '../../design-system/Card';
+import { Row } from '../../design-system/Row';
+import { closeSheet, openSheet } from '../../design-system/sheet/sheets';
+import { Text } from '../../design-system/Text';
+import { Problem } from '../../domain/problem';
+import { useData } from '../../hooks/useData';
+import { useOnce } from '../../hooks/useOnce';
+import { describeProblem } from '../../i18n';
+
+// The catalogue and the CSV parser load when a row is tapped.
+const actions = () => require('../../store/spreadsheetActions');
+
+/** The card of Settings that exports and imports spreadsheets. */
+export function SpreadsheetRows() {
+  const { t } = useTranslation('spreadsheet');
+  const navigation = useNavigation();
+  const hasDiscs = useData(data => data.discs.length > 0);
+  const [isReading, setIsReading] = useState(false);
+
+  const exportFile = useOnce(() => actions().exportSpreadsheet());
+
+  const importFile = useOnce(async () => {
+    setIsReading(true);
+    try {
+      const file = await actions().pickSpreadsheet();
+      if (file) navigation.navigate('SpreadsheetPreview', file);
+    } catch (error) {
+      if (!(error instanceof Problem)) throw error;
+      openSheet({
+        title: t('file.title'),
+        content: (
+          <>
+            <Text>{describeProblem(error)}</Text>
+            <Button
+              label={t('file.another')}
+              onPress={() => {
+                closeSheet();
+                importFile();
+              }}
+            />
+          </>
+        ),
+      });
+    } finally {
+      setIsReading(false);
+    }
+  });
+
+  return (
+    <RowGroup>
+      <Row
+        icon="share-outline"
+        label={t('export')}
+        title={t('export')}
+        detail={t(hasDiscs ? 'exportHint' : 'nothingToExport')}
+        disabled={!hasDiscs}
+        onPress={exportFile}
+      />
+      <Row
+        icon="grid-outline"
+        label={t('import')}
+        title={t('import')}
+        detail={t(isReading ? 'reading' : 'importHint')}
+        aria-busy={isReading}
+        onPress={importFile}
+      />
+    </RowGroup>
+  );
+}
