@@ -6,6 +6,7 @@ import bags from './en/bags.json';
 import common from './en/common.json';
 import discs from './en/discs.json';
 import problems from './en/problems.json';
+import settings from './en/settings.json';
 import spreadsheet from './en/spreadsheet.json';
 import watch from './en/watch.json';
 
@@ -19,6 +20,7 @@ i18next.use(initReactI18next).init({
       common,
       discs,
       problems,
+      settings,
       spreadsheet,
       watch,
     },

@@ -10,6 +10,10 @@ export const TABS = {
     load: () =>
       require('../screens/collection/CollectionScreen').CollectionScreen,
   },
+  Settings: {
+    icon: 'settings',
+    load: () => require('../screens/settings/SettingsScreen').SettingsScreen,
+  },
 };
 
 /** Pushed within whichever tab opens them. */
