@@ -10,7 +10,7 @@ import { viewOf } from '../../src/domain/dice/view';
 /** In points: a usual phone, the smallest tray, a large phone, and a tablet each way up. */
 export const TRAY_SIZES = [
   [358, 420],
-  [288, 200],
+  [288, 150],
   [398, 560],
   [600, 900],
   [900, 420],

@@ -4,6 +4,7 @@ import { dateOfDay } from '../domain/dates';
 import { formatNumber } from '../domain/numbers';
 import bags from './en/bags.json';
 import common from './en/common.json';
+import dice from './en/dice.json';
 import discs from './en/discs.json';
 import problems from './en/problems.json';
 import settings from './en/settings.json';
@@ -18,6 +19,7 @@ i18next.use(initReactI18next).init({
     en: {
       bags,
       common,
+      dice,
       discs,
       problems,
       settings,

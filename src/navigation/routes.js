@@ -10,6 +10,10 @@ export const TABS = {
     load: () =>
       require('../screens/collection/CollectionScreen').CollectionScreen,
   },
+  Dice: {
+    icon: 'dice',
+    load: () => require('../screens/dice/DiceScreen').DiceScreen,
+  },
   Settings: {
     icon: 'settings',
     load: () => require('../screens/settings/SettingsScreen').SettingsScreen,

@@ -36,63 +36,59 @@ function Layer({ picture, part, index, ...paint }) {
 }
 
 /** The die and its shadow, over a tray. It is redrawn on the UI thread, with no render. */
-export const DiePicture = memo(
-  ({ die, view, markings, corner, shadowOpacity }) => {
-    const { tray, scale, rim, canvas } = view;
-    const { opacity } = die;
-    const picture = useDerivedValue(() =>
-      pictureOf(poseIn(die, tray), markings),
-    );
-    const fade = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-    const points = scale / GRAIN;
-    const place = {
-      left: (canvas.x - rim.x) * points,
-      top: (canvas.y - rim.y) * points,
-    };
+export const DiePicture = memo(({ die, view, markings, corner }) => {
+  const { tray, scale, rim, canvas } = view;
+  const { opacity } = die;
+  const picture = useDerivedValue(() => pictureOf(poseIn(die, tray), markings));
+  const fade = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  const points = scale / GRAIN;
+  const place = {
+    left: (canvas.x - rim.x) * points,
+    top: (canvas.y - rim.y) * points,
+  };
 
-    return (
-      <Animated.View style={[styles.canvas, place, fade]}>
-        <Svg
-          width={canvas.width * points}
-          height={canvas.height * points}
-          viewBox={`${canvas.x} ${canvas.y} ${canvas.width} ${canvas.height}`}
-        >
-          <Defs>
-            <ClipPath id="rim">
-              <Rect {...rim} rx={corner / points} />
-            </ClipPath>
-          </Defs>
-          <G clipPath="url(#rim)">
-            {SHADOW.map(layer => (
-              <Layer
-                key={layer}
-                picture={picture}
-                part="shadow"
-                index={layer}
-                fill="black"
-                fillOpacity={shadowOpacity / SHADOW_LAYERS}
-              />
-            ))}
-          </G>
-          {BODY.map((color, tone) => (
+  return (
+    <Animated.View style={[styles.canvas, place, fade]}>
+      <Svg
+        width={canvas.width * points}
+        height={canvas.height * points}
+        viewBox={`${canvas.x} ${canvas.y} ${canvas.width} ${canvas.height}`}
+      >
+        <Defs>
+          <ClipPath id="rim">
+            <Rect {...rim} rx={corner / points} />
+          </ClipPath>
+        </Defs>
+        <G clipPath="url(#rim)">
+          {SHADOW.map(layer => (
             <Layer
-              key={color}
+              key={layer}
               picture={picture}
-              part="body"
-              index={tone}
-              fill={color}
+              part="shadow"
+              index={layer}
+              fill="black"
+              fillOpacity={0.04}
             />
           ))}
-          <Layer picture={picture} part="inks" index={0} fill={INK.plain} />
+        </G>
+        {BODY.map((color, tone) => (
           <Layer
+            key={color}
             picture={picture}
-            part="inks"
-            index={1}
-            fill={INK.accent}
-            fillRule="evenodd"
+            part="body"
+            index={tone}
+            fill={color}
           />
-        </Svg>
-      </Animated.View>
-    );
-  },
-);
+        ))}
+        <Layer picture={picture} part="inks" index={0} fill={INK.plain} />
+        <Layer
+          picture={picture}
+          part="inks"
+          index={1}
+          fill={INK.accent}
+          fillRule="evenodd"
+        />
+      </Svg>
+    </Animated.View>
+  );
+});

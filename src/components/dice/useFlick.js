@@ -6,19 +6,10 @@ import { fromScreen } from '../../domain/dice/view';
 import { poseIn, seize } from './useDie';
 
 /** A thumb anywhere on the tray picks the die up, and throws it as it lets go. */
-export function useFlick({
-  die,
-  view,
-  enabled,
-  still,
-  onGrab,
-  onFlick,
-  onCancel,
-}) {
+export function useFlick({ die, view, still, onGrab, onFlick, onCancel }) {
   const grip = useSharedValue(null);
 
   return usePanGesture({
-    enabled,
     // Sooner than the scroll view around the tray would take the touch.
     minDistance: 4,
     onActivate: () => {

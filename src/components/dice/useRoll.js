@@ -12,21 +12,26 @@ export function useRoll({ pool, tray, inFront, still }) {
   const signature = useMemo(() => signatureOf(pool), [pool]);
   const pending = useRef(null);
   const [result, setResult] = useState(null);
+  const [isMoving, setMoving] = useState(false);
 
-  const forget = useCallback(() => {
+  const grab = useCallback(() => {
     pending.current = null;
     setResult(null);
+    setMoving(true);
   }, []);
 
   const cancel = useCallback(() => {
-    forget();
+    pending.current = null;
+    setResult(null);
+    setMoving(false);
     die.putBack();
-  }, [die, forget]);
+  }, [die]);
 
   // The seed names a roll, so that word of one which has since been replaced is ignored.
   const onSettled = useCallback(seed => {
     if (pending.current?.seed !== seed) return;
     setResult(pending.current);
+    setMoving(false);
     pending.current = null;
     haptics.reveal();
   }, []);
@@ -35,13 +40,13 @@ export function useRoll({ pool, tray, inFront, still }) {
     (flick = null) => {
       if (!pool.discs.length) return;
       const { discId, faces, seed } = pickFrom(pool, Math.random);
+      grab();
       pending.current = { discId, seed, signature };
-      setResult(null);
       const request = { tray, faces, seed, flick };
       if (still) die.fade(request, onSettled);
       else die.throw(request, haptics.land, onSettled);
     },
-    [die, pool, signature, tray, still, onSettled],
+    [die, pool, signature, tray, still, grab, onSettled],
   );
 
   useEffect(() => cancel, [cancel, signature]);
@@ -53,5 +58,5 @@ export function useRoll({ pool, tray, inFront, still }) {
     result?.signature === signature
       ? pool.discs.find(disc => disc.id === result.discId)
       : null;
-  return { die: die.state, chosen, roll, forget, cancel };
+  return { die: die.state, chosen, isMoving, roll, grab, cancel };
 }
