@@ -47,6 +47,11 @@ describe('the check', () => {
       'calls onDone, which is not a worklet',
     ],
     [
+      'a prop called by a gesture',
+      'function C({ onDone }) { usePanGesture({ onActivate: () => onDone() }); }',
+      'calls onDone, which is not a worklet',
+    ],
+    [
       'a method of a service',
       "import { haptics } from '../../services/haptics'; function f() { 'worklet'; haptics.land(); }",
       'calls haptics.land, which is not a worklet',
@@ -67,6 +72,7 @@ describe('the check', () => {
         import { topFace } from './die';
         function C({ pose }) {
           const tell = () => {};
+          usePanGesture({ runOnJS: true, onActivate: () => tell() });
           useDerivedValue(() => scheduleOnRN(tell, topFace(pose.get())));
         }`),
     ).toEqual([]);

@@ -40,8 +40,11 @@ const listenersOf = (emitter, event) =>
   emitter.addEventListener.mock.calls
     .filter(([name]) => name === event)
     .map(([, listener]) => listener);
-const emit = (emitter, event, value) =>
-  act(() => listenersOf(emitter, event).forEach(listener => listener(value)));
+async function emit(emitter, event, value) {
+  await act(() =>
+    listenersOf(emitter, event).forEach(listener => listener(value)),
+  );
+}
 function setAppState(state) {
   AppState.currentState = state;
   return emit(AppState, 'change', state);
@@ -75,11 +78,19 @@ test('check 8: an empty pool says so, and Roll is disabled', async () => {
 
 test('check 9: 50 rolls give every disc of the bag and no other', async () => {
   await openDice(bagOf(FIVE));
+  // Two frames a second: the same rolls, with less to draw.
+  const slowFrames = jest
+    .spyOn(global, 'requestAnimationFrame')
+    .mockImplementation(frame =>
+      setTimeout(() => frame(performance.now()), 500),
+    );
   const chosen = [];
-  for (let count = 0; count < 50; count += 1) chosen.push(...(await roll()));
+  for (let count = 0; count < 50; count += 1)
+    chosen.push(...(await roll(5500)));
+  slowFrames.mockRestore();
   expect(chosen).toHaveLength(50);
   expect(new Set(chosen)).toEqual(new Set(FIVE));
-}, 180000);
+});
 
 test('the disc is felt, announced and named by the legend only once the die settles', async () => {
   await openDice(bagOf(FIVE));

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Legend } from '../../components/dice/Legend';
 import { PoolPicker } from '../../components/dice/PoolPicker';
 import { Reveal } from '../../components/dice/Reveal';
@@ -59,35 +60,37 @@ export function DiceScreen({ navigation }) {
 
   return (
     <Screen>
-      <ScrollView
-        contentContainerStyle={styles.grow}
-        alwaysBounceVertical={false}
-      >
-        <TabHeader
-          title={t('tabs.Dice')}
-          subtitle={t('dice:count', { count })}
-        />
-        <View style={styles.body}>
-          <PoolPicker />
-          <View
-            style={[styles.table, count > 0 && !size && styles.unmeasured]}
-            onLayout={measure}
-          >
-            {count > 0 ? (
-              <Tray view={view} pool={pool} rolling={rolling} still={still} />
-            ) : (
-              <EmptyState
-                icon="dice-outline"
-                title={t('dice:empty')}
-                detail={t('dice:emptyHint')}
-              />
+      <GestureHandlerRootView>
+        <ScrollView
+          contentContainerStyle={styles.grow}
+          alwaysBounceVertical={false}
+        >
+          <TabHeader
+            title={t('tabs.Dice')}
+            subtitle={t('dice:count', { count })}
+          />
+          <View style={styles.body}>
+            <PoolPicker />
+            <View
+              style={[styles.table, count > 0 && !size && styles.unmeasured]}
+              onLayout={measure}
+            >
+              {count > 0 ? (
+                <Tray view={view} pool={pool} rolling={rolling} still={still} />
+              ) : (
+                <EmptyState
+                  icon="dice-outline"
+                  title={t('dice:empty')}
+                  detail={t('dice:emptyHint')}
+                />
+              )}
+            </View>
+            {count > 0 && pool.numbered && (
+              <Legend discs={pool.discs} chosen={chosen} nameOf={nameOf} />
             )}
           </View>
-          {count > 0 && pool.numbered && (
-            <Legend discs={pool.discs} chosen={chosen} nameOf={nameOf} />
-          )}
-        </View>
-      </ScrollView>
+        </ScrollView>
+      </GestureHandlerRootView>
       <View style={styles.footer}>
         {count > 0 && (
           <Reveal
