@@ -21,6 +21,8 @@ const light = {
   stableFill: '#E0F4E6',
   overstable: '#9A3412',
   overstableFill: '#FDE8DC',
+  understableBand: '#EDF5FF',
+  overstableBand: '#FEF2EB',
 };
 
 const dark = {
@@ -46,6 +48,8 @@ const dark = {
   stableFill: '#143321',
   overstable: '#FFB68C',
   overstableFill: '#40220F',
+  understableBand: '#192436',
+  overstableBand: '#2E211A',
 };
 
 // Black on white, which reads best in full sun.
@@ -68,6 +72,8 @@ const contrast = {
   stableFill: '#0C4A20',
   overstable: '#FFFFFF',
   overstableFill: '#7A2608',
+  understableBand: '#D6E7FF',
+  overstableBand: '#FCDFCE',
 };
 
 export const themes = { light, dark, contrast };

@@ -3,6 +3,7 @@ import { initReactI18next } from 'react-i18next';
 import { dateOfDay } from '../domain/dates';
 import { formatNumber } from '../domain/numbers';
 import bags from './en/bags.json';
+import chart from './en/chart.json';
 import common from './en/common.json';
 import dice from './en/dice.json';
 import discs from './en/discs.json';
@@ -18,6 +19,7 @@ i18next.use(initReactI18next).init({
   resources: {
     en: {
       bags,
+      chart,
       common,
       dice,
       discs,

@@ -8,6 +8,7 @@ const LOADERS = [
   ...Object.values(PUSHED),
   ...Object.values(TABS).map(tab => tab.load),
   ...Object.values(MODALS),
+  () => require('../components/chart/DiscChart'),
 ];
 
 /** Once the Bag is up, loads the other screens one at a time, so that a first tap is quick too. */

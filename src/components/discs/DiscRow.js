@@ -40,12 +40,14 @@ const useStyles = makeStyles(theme => ({
 
 /**
  * The one row of every list and picker. `selected` is true or false while discs
- * are being chosen. The handlers are given the disc.
+ * are being chosen. An `action` of `{ icon, label }` says what a tap does, if it
+ * does not open the disc. The handlers are given the disc.
  */
 export const DiscRow = memo(function DiscRow({
   disc,
   showPlace,
   selected,
+  action,
   onPress,
   onLongPress,
   ...props
@@ -66,7 +68,10 @@ export const DiscRow = memo(function DiscRow({
 
   return (
     <Touchable
-      label={rowSentence(disc, { name, details })}
+      label={rowSentence(disc, {
+        name: action ? `${name}, ${action.label}` : name,
+        details,
+      })}
       selected={selected}
       onPress={() => onPress(disc)}
       onLongPress={onLongPress && (() => onLongPress(disc))}
@@ -93,9 +98,9 @@ export const DiscRow = memo(function DiscRow({
           </View>
         </View>
       </View>
-      {selected === undefined ? (
-        <FlightGlyph disc={disc} />
-      ) : (
+      {action && <Icon name={action.icon} size={26} tone="accent" />}
+      {!action && selected === undefined && <FlightGlyph disc={disc} />}
+      {selected !== undefined && (
         <Icon
           name={selected ? 'checkmark-circle' : 'ellipse-outline'}
           size={26}

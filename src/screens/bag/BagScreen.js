@@ -1,7 +1,8 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { BagSwitcher } from '../../components/bags/BagSwitcher';
+import { ChartToggle } from '../../components/chart/ChartToggle';
 import { DELETE, MOVE, RETIRE } from '../../components/discs/discCommands';
 import { ManagedDiscList } from '../../components/discs/ManagedDiscList';
 import {
@@ -38,6 +39,10 @@ export function BagScreen({ navigation }) {
   const selection = useSelection();
   const chosen = selection.among(discs);
   const hasDiscs = discs.length > 0;
+  const [wantsChart, setWantsChart] = useState(false);
+  const isChart = wantsChart && hasDiscs;
+  const DiscChart =
+    isChart && require('../../components/chart/DiscChart').DiscChart;
 
   const createDisc = () =>
     navigation.navigate('DiscEditor', { bagId: bag?.id ?? ACTIVE_BAG });
@@ -55,36 +60,43 @@ export function BagScreen({ navigation }) {
           title={<BagSwitcher bag={bag} />}
           subtitle={t('discs:count', { count: discs.length })}
         >
-          {hasDiscs && (
+          {hasDiscs && !isChart && (
             <IconButton
               label={t('discs:select.start')}
               icon="checkmark-circle-outline"
               onPress={() => selection.select()}
             />
           )}
+          {hasDiscs && (
+            <ChartToggle isChart={isChart} onChange={setWantsChart} />
+          )}
           <IconButton label={t('discs:add')} icon="add" onPress={createDisc} />
         </TabHeader>
       )}
-      <ManagedDiscList
-        key={bag?.id}
-        sections={sections}
-        selection={selection}
-        footer={
-          hasDiscs && !selection.isActive ? (
-            <Button {...addDiscs} style={styles.footer} />
-          ) : undefined
-        }
-        empty={
-          <EmptyState icon="bag-outline" title={t('empty')}>
-            <Button
-              kind="primary"
-              label={t('createDisc')}
-              onPress={createDisc}
-            />
-            <Button {...addDiscs} />
-          </EmptyState>
-        }
-      />
+      {isChart ? (
+        <DiscChart key={bag.id} discs={discs} bagId={bag.id} />
+      ) : (
+        <ManagedDiscList
+          key={bag?.id}
+          sections={sections}
+          selection={selection}
+          footer={
+            hasDiscs && !selection.isActive ? (
+              <Button {...addDiscs} style={styles.footer} />
+            ) : undefined
+          }
+          empty={
+            <EmptyState icon="bag-outline" title={t('empty')}>
+              <Button
+                kind="primary"
+                label={t('createDisc')}
+                onPress={createDisc}
+              />
+              <Button {...addDiscs} />
+            </EmptyState>
+          }
+        />
+      )}
       {selection.isActive && (
         <SelectionCommands
           selection={selection}

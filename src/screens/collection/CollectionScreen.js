@@ -1,5 +1,6 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ChartToggle } from '../../components/chart/ChartToggle';
 import {
   DELETE,
   MOVE,
@@ -50,6 +51,11 @@ export function CollectionScreen({ navigation }) {
         : [{ discs: shown }],
     [isRetiredView, shown, t],
   );
+  const [wantsChart, setWantsChart] = useState(false);
+  const canChart = all.length > 0 && !isRetiredView;
+  const isChart = wantsChart && canChart;
+  const DiscChart =
+    isChart && require('../../components/chart/DiscChart').DiscChart;
 
   const total = t('count', { count: all.length });
   const createDisc = () => navigation.navigate('DiscEditor');
@@ -57,6 +63,12 @@ export function CollectionScreen({ navigation }) {
     selection.end();
     collection.setRetiredView(isRetired);
   }
+  const frame = {
+    header: (
+      <CollectionControls collection={collection} onChangeView={changeView} />
+    ),
+    empty: <NothingShown collection={collection} onCreate={createDisc} />,
+  };
 
   return (
     <Screen>
@@ -71,28 +83,34 @@ export function CollectionScreen({ navigation }) {
               : total
           }
         >
-          {all.length > 0 && (
+          {all.length > 0 && !isChart && (
             <IconButton
               label={t('select.start')}
               icon="checkmark-circle-outline"
               onPress={() => selection.select()}
             />
           )}
+          {canChart && (
+            <ChartToggle isChart={isChart} onChange={setWantsChart} />
+          )}
           <IconButton label={t('add')} icon="add" onPress={createDisc} />
         </TabHeader>
       )}
-      <ManagedDiscList
-        showPlace
-        sections={sections}
-        selection={selection}
-        header={
-          <CollectionControls
-            collection={collection}
-            onChangeView={changeView}
-          />
-        }
-        empty={<NothingShown collection={collection} onCreate={createDisc} />}
-      />
+      {isChart ? (
+        <DiscChart
+          discs={shown}
+          filters={collection.filters}
+          isSearch={collection.query.trim() !== ''}
+          {...frame}
+        />
+      ) : (
+        <ManagedDiscList
+          showPlace
+          sections={sections}
+          selection={selection}
+          {...frame}
+        />
+      )}
       {selection.isActive && (
         <SelectionCommands
           selection={selection}

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../design-system/Button';
+import { tabular, Text } from '../../design-system/Text';
+
+const styles = StyleSheet.create({
+  pager: { flexDirection: 'row', alignItems: 'center' },
+  range: { flex: 1, textAlign: 'center', ...tabular },
+});
+
+/** Gives `children` the `items` a page at a time. The pages go round, so the last is one tap away. */
+export function Paged({ items, size, children }) {
+  const { t } = useTranslation('chart');
+  const [wanted, setWanted] = useState(0);
+  const pages = Math.max(1, Math.ceil(items.length / size));
+  const page = Math.min(wanted, pages - 1);
+  const shown = items.slice(page * size, (page + 1) * size);
+  const turn = by => setWanted((page + by + pages) % pages);
+  return (
+    <>
+      {children(shown)}
+      {pages > 1 && (
+        <View style={styles.pager}>
+          <IconButton
+            filled
+            label={t('previous')}
+            icon="chevron-back"
+            onPress={() => turn(-1)}
+          />
+          <Text aria-live="polite" tone="muted" style={styles.range}>
+            {t('range', {
+              from: page * size + 1,
+              to: page * size + shown.length,
+              total: items.length,
+            })}
+          </Text>
+          <IconButton
+            filled
+            label={t('next')}
+            icon="chevron-forward"
+            onPress={() => turn(1)}
+          />
+        </View>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,162 @@
+import { memo, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Card } from '../../design-system/Card';
+import { Text } from '../../design-system/Text';
+import { useTextScale } from '../../design-system/textScale';
+import { COLUMN, space } from '../../design-system/tokens';
+import { Touchable } from '../../design-system/Touchable';
+import { dotBox } from '../../domain/chart/labels';
+import { layOutChart, MOST_NAMED } from '../../domain/chart/layout';
+import { labelTexts, stackSentence } from './chartWords';
+import { PlotDrawing } from './PlotDrawing';
+
+const FONT_SIZE = 12;
+// The plot cannot grow sideways, so its words grow less than other text.
+const MOST_SCALE = { named: 1.5, heaped: 1.25 };
+const EDGE = 6;
+const BORDERS = 2;
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: EDGE, gap: space.xs },
+  placed: { position: 'absolute', textAlign: 'center' },
+  words: { pointerEvents: 'none' },
+  target: { position: 'absolute', justifyContent: 'flex-end', borderRadius: 8 },
+  centered: { textAlign: 'center' },
+  count: { fontSize: 11 },
+  axis: { paddingHorizontal: space.sm },
+  bands: { flexDirection: 'row', justifyContent: 'space-between' },
+});
+
+/** Text at the size that the layout allowed for, whatever the phone would make of it. */
+function PlotText({ size, box, style, ...props }) {
+  const lineHeight = box?.height ?? Math.ceil(size * 1.25);
+  return (
+    <Text
+      variant="caption"
+      numberOfLines={1}
+      allowFontScaling={false}
+      style={[box && styles.placed, box, { fontSize: size, lineHeight }, style]}
+      {...props}
+    />
+  );
+}
+
+/** The words that screen readers get from the dots and the lines below instead. */
+function PlotWords({ chart, size, gutter }) {
+  const { t } = useTranslation('chart');
+  const named = chart.isHeaped ? [] : chart.stacks;
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.words]}>
+      {chart.ticks.map(({ speeds, y }) => (
+        <PlotText
+          key={y}
+          tone="muted"
+          size={chart.isHeaped ? FONT_SIZE - 1 : size}
+          box={{
+            left: -gutter,
+            top: y - size,
+            width: gutter,
+            height: 2 * size,
+          }}
+        >
+          {speeds.join('–')}
+        </PlotText>
+      ))}
+      {chart.gapBoxes.map(({ key, box }) => (
+        <PlotText key={key} tone="muted" size={size} box={box}>
+          {t('gap')}
+        </PlotText>
+      ))}
+      {named
+        .filter(stack => stack.label)
+        .map(({ key, label }) => (
+          <PlotText key={key} variant="chip" size={size} box={label.box}>
+            {label.text}
+          </PlotText>
+        ))}
+      {named
+        .filter(stack => stack.discs.length > 1)
+        .map(stack => (
+          <PlotText
+            key={`count ${stack.key}`}
+            variant="chip"
+            box={dotBox(stack)}
+            style={styles.count}
+          >
+            {stack.discs.length}
+          </PlotText>
+        ))}
+    </View>
+  );
+}
+
+/** Speed against stability. `onOpen` is given the discs of the dot that was tapped. */
+export const Plot = memo(function Plot({ discs, gaps, onOpen }) {
+  const { t } = useTranslation('chart');
+  // A guess until it is measured, so that the first frame is already a chart.
+  const guess = Math.min(useWindowDimensions().width, COLUMN) - 2 * space.md;
+  const [measured, setMeasured] = useState();
+  const isHeaped = discs.length > MOST_NAMED;
+  const size =
+    FONT_SIZE *
+    Math.min(useTextScale(), MOST_SCALE[isHeaped ? 'heaped' : 'named']);
+  const gutter = isHeaped ? 40 : size + 16;
+  const width = (measured ?? guess) - BORDERS - gutter - EDGE;
+  const chart = useMemo(
+    () =>
+      layOutChart(discs, { gaps, width, fontSize: size, textsOf: labelTexts }),
+    [discs, gaps, width, size],
+  );
+  const isLarge = size > FONT_SIZE && width < 26 * size;
+  const inset = { marginLeft: gutter, marginRight: EDGE };
+
+  function measure({ nativeEvent: { layout } }) {
+    // A screen that is covered measures nothing.
+    if (layout.width)
+      setMeasured(layout.width === guess ? undefined : layout.width);
+  }
+
+  return (
+    <Card
+      role="group"
+      aria-label={t('title')}
+      onLayout={measure}
+      style={styles.card}
+    >
+      <PlotText aria-hidden tone="muted" size={size} style={styles.axis}>
+        {t('discs:field.speed')}
+      </PlotText>
+      <View style={inset}>
+        <PlotDrawing chart={chart} />
+        <PlotWords chart={chart} size={size} gutter={gutter} />
+        {chart.stacks.map(stack => (
+          <Touchable
+            key={stack.key}
+            label={stackSentence(stack.discs)}
+            onPress={() => onOpen(stack.discs)}
+            style={[styles.target, stack.target]}
+          >
+            {isHeaped && (
+              <PlotText variant="chip" size={size} style={styles.centered}>
+                {stack.discs.length}
+              </PlotText>
+            )}
+          </Touchable>
+        ))}
+      </View>
+      <View aria-hidden style={[styles.bands, isLarge ? styles.axis : inset]}>
+        {chart.bands.map(band => (
+          <PlotText
+            key={band.stability}
+            tone="muted"
+            size={size}
+            style={!isLarge && [styles.centered, { flexBasis: band.width }]}
+          >
+            {t(`discs:stability.${band.stability}`)}
+          </PlotText>
+        ))}
+      </View>
+    </Card>
+  );
+});

@@ -1,0 +1,58 @@
+import { extent } from '../../domain/chart/axes';
+import { stabilityOf } from '../../domain/flight';
+import { twinNumbers } from '../../domain/twins';
+import { currentData } from '../../hooks/useData';
+import { t } from '../../i18n';
+import { numberedName, spokenFlight } from '../discs/discWords';
+
+const MOST_LISTED = 3;
+
+export const nameOf = disc =>
+  numberedName(disc, twinNumbers(currentData().discs).get(disc.id));
+
+const stabilityWord = stability =>
+  t(`discs:stability.${stability}`).toLowerCase();
+
+/** "understable distance driver", or with a `count` its plural. */
+export const slotWords = ({ type, stability }, count = 1) =>
+  t(`chart:slot.${type}`, { stability: stabilityWord(stability), count });
+
+/** The first few names, and how many more there are. */
+export function namesOf(discs) {
+  const names = discs.slice(0, MOST_LISTED).map(nameOf).join(', ');
+  const count = discs.length - MOST_LISTED;
+  return count > 0 ? t('chart:andMore', { names, count }) : names;
+}
+
+/** Wordings for a dot's label, best first. */
+export function labelTexts(discs) {
+  if (discs.length === 1) return [nameOf(discs[0])];
+  const names = [...new Set(discs.map(disc => disc.name))];
+  if (names.length === 1) return names;
+  return [
+    names.join(', '),
+    t('chart:plus', { name: names[0], count: discs.length - 1 }),
+  ];
+}
+
+/** "3 discs, speed 11 to 12, overstable" */
+export function stackTitle(discs) {
+  const [from, to] = extent(discs, disc => disc.speed);
+  return t(from === to ? 'chart:stack' : 'chart:stackRange', {
+    count: discs.length,
+    from,
+    to,
+    stability: stabilityWord(stabilityOf(discs[0])),
+  });
+}
+
+/** What a dot shows, for screen readers. */
+export function stackSentence(discs) {
+  const [disc] = discs;
+  if (discs.length > 1) return `${stackTitle(discs)}: ${namesOf(discs)}`;
+  return [
+    nameOf(disc),
+    spokenFlight(disc),
+    slotWords({ type: disc.type, stability: stabilityOf(disc) }),
+  ].join(', ');
+}
