@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
 import { editDisc, retireDiscs } from '../../src/store/discActions';
@@ -57,6 +57,15 @@ async function openDice(data) {
   return storage;
 }
 
+/** Jest lays nothing out, and the tray is drawn once it has a size. */
+async function layOutTray() {
+  const body = screen.getByLabelText('Pool').parent;
+  const table = body.children.find(child => child.props.onLayout);
+  await fireEvent(table, 'layout', {
+    nativeEvent: { layout: { width: 358, height: 420 } },
+  });
+}
+
 async function roll(wait = LONGEST_ROLL) {
   await tap(/^Roll/);
   await settle(wait);
@@ -94,6 +103,7 @@ test('check 9: 50 rolls give every disc of the bag and no other', async () => {
 
 test('the disc is felt, announced and named by the legend only once the die settles', async () => {
   await openDice(bagOf(FIVE));
+  await layOutTray();
   expect(await roll(700)).toEqual([]);
   expect(haptics()).toEqual(['impactMedium']);
 
@@ -116,6 +126,7 @@ test('the disc is felt, announced and named by the legend only once the die sett
 test('a larger pool has types on its faces and no legend', async () => {
   const data = playerData();
   await openDice(data);
+  await layOutTray();
   const [name] = await roll();
   expect(
     control(new RegExp(`showing ${discNamed(data, name).type}`, 'i'), 'img'),

@@ -31,7 +31,6 @@ const styles = StyleSheet.create({
     marginVertical: space.xs,
     justifyContent: 'center',
   },
-  unmeasured: { opacity: 0 },
   footer: {
     gap: space.sm,
     paddingHorizontal: space.md,
@@ -71,13 +70,11 @@ export function DiceScreen({ navigation }) {
           />
           <View style={styles.body}>
             <PoolPicker />
-            <View
-              style={[styles.table, count > 0 && !size && styles.unmeasured]}
-              onLayout={measure}
-            >
-              {count > 0 ? (
+            <View style={styles.table} onLayout={measure}>
+              {count > 0 && size && (
                 <Tray view={view} pool={pool} rolling={rolling} still={still} />
-              ) : (
+              )}
+              {count === 0 && (
                 <EmptyState
                   icon="dice-outline"
                   title={t('dice:empty')}
