@@ -8,6 +8,10 @@ const styles = StyleSheet.create({
 });
 // A new sort or search starts from the top, and does not chase the row that was there.
 const NO_ANCHOR = { disabled: true };
+// Rows out of view are redrawn at each keystroke too, so there are few of them.
+const DRAW_AHEAD = 100;
+// The default lays out the first screenful two rows at a time.
+const FIRST_DRAW = { initialDrawBatchSize: 12 };
 
 /** A screen's scrolling body for any number of rows. `header`, `footer` and `empty` are elements. */
 export function List({ items, header, footer, empty, ...props }) {
@@ -17,6 +21,8 @@ export function List({ items, header, footer, empty, ...props }) {
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       ListEmptyComponent={empty}
+      drawDistance={DRAW_AHEAD}
+      overrideProps={FIRST_DRAW}
       maintainVisibleContentPosition={NO_ANCHOR}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -2,9 +2,11 @@ import { AccessibilityInfo, TextInput } from 'react-native';
 
 export const focusedInput = () => TextInput.State.currentlyFocusedInput();
 
-/** Moves the screen reader to a view. */
-export const focusOn = view =>
-  view && AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
+/** Moves the screen reader to a sheet's title. Gives a function that lets go. */
+export function holdFocus(title) {
+  if (title) AccessibilityInfo.sendAccessibilityEvent(title, 'focus');
+  return () => {};
+}
 
 /** Gives a function that puts focus back. A phone does not say where its screen reader is. */
 export const rememberFocus = () => () => {};

@@ -2,10 +2,26 @@ import { TextInput } from 'react-native';
 
 export const focusedInput = () => TextInput.State.currentlyFocusedField();
 
-/** Leaves focus alone if a field of the same sheet has taken it. */
-export function focusOn(view) {
-  if (view && !view.parentElement.contains(document.activeElement))
-    view.focus({ preventScroll: true });
+const TABBABLE =
+  ':is(input, textarea, button, [tabindex]):not(:disabled, [tabindex="-1"])';
+
+/** Keeps the Tab key within the sheet. Making the rest inert would restyle all of it. */
+export function holdFocus(title) {
+  const sheet = title.closest('[role="dialog"]');
+  if (!sheet.contains(document.activeElement))
+    title.focus({ preventScroll: true });
+
+  function cycle(event) {
+    if (event.key !== 'Tab') return;
+    event.preventDefault();
+    const stops = [...sheet.querySelectorAll(TABBABLE)];
+    const at = stops.indexOf(document.activeElement);
+    stops
+      .at(event.shiftKey ? Math.max(at, 0) - 1 : (at + 1) % stops.length)
+      .focus();
+  }
+  document.addEventListener('keydown', cycle, true);
+  return () => document.removeEventListener('keydown', cycle, true);
 }
 
 export function rememberFocus() {

@@ -6,7 +6,8 @@ import {
   retiredOf,
   searchDiscs,
 } from '../domain/discLists';
-import { useData, useSetting } from './useData';
+import { useSetting } from './useData';
+import { useListedDiscs } from './useListedDiscs';
 
 /** The Collection's view, search, filters and sort, and the discs that they leave `shown`. */
 export function useCollection() {
@@ -14,7 +15,7 @@ export function useCollection() {
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
   const sort = useSetting('collectionSort');
-  const discs = useData(data => data.discs);
+  const discs = useListedDiscs();
 
   const all = useMemo(
     () => (isRetiredView ? retiredOf(discs) : collectionOf(discs, sort)),

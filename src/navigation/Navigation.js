@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useTheme } from '../design-system/theme';
 import { MODALS, PUSHED, TABS } from './routes';
+import { AS_MODAL, AS_PUSHED, screenLayout } from './presentation';
 import { TabBar } from './TabBar';
 import { useWarmUp } from './useWarmUp';
 
@@ -11,12 +12,6 @@ const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
 
 const NO_HEADER = { headerShown: false };
-// Not the system's modal presentation, which would cover our sheets and toasts on iOS.
-const AS_MODAL = {
-  animation: 'slide_from_bottom',
-  animationDuration: 250,
-  gestureEnabled: false,
-};
 const KEEP_TITLE = { enabled: false };
 
 const screensOf = (routes, options) =>
@@ -31,8 +26,12 @@ const screensOf = (routes, options) =>
 
 function TabStack({ route }) {
   return (
-    <Stack.Navigator screenOptions={NO_HEADER}>
-      {screensOf({ [`${route.name}Home`]: TABS[route.name].load, ...PUSHED })}
+    <Stack.Navigator screenOptions={NO_HEADER} screenLayout={screenLayout}>
+      <Stack.Screen
+        name={`${route.name}Home`}
+        getComponent={TABS[route.name].load}
+      />
+      {screensOf(PUSHED, AS_PUSHED)}
     </Stack.Navigator>
   );
 }
@@ -62,7 +61,7 @@ export function Navigation() {
   );
   return (
     <NavigationContainer theme={theme} documentTitle={KEEP_TITLE}>
-      <Stack.Navigator screenOptions={NO_HEADER}>
+      <Stack.Navigator screenOptions={NO_HEADER} screenLayout={screenLayout}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {screensOf(MODALS, AS_MODAL)}
       </Stack.Navigator>

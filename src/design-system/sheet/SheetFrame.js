@@ -5,7 +5,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../Button';
-import { focusOn } from '../focus';
+import { holdFocus } from '../focus';
 import { Heading } from '../Text';
 import { makeStyles } from '../theme';
 import { COLUMN, space } from '../tokens';
@@ -63,8 +63,9 @@ export function SheetFrame({ title, isOpen, children }) {
   const [sheet, heading] = [useRef(null), useRef(null)];
 
   useEffect(() => {
-    if (isOpen) focusOn(heading.current);
-    else sheet.current?.close();
+    if (isOpen) return holdFocus(heading.current);
+    sheet.current?.close();
+    return undefined;
   }, [isOpen, heading, sheet]);
 
   return (

@@ -24,12 +24,7 @@ export function SheetHost({ children }) {
   const SheetFrame = sheet && require('./SheetFrame').SheetFrame;
   return (
     <>
-      <View
-        aria-hidden={isOpen}
-        inert={isOpen}
-        collapsable={false}
-        style={styles.app}
-      >
+      <View aria-hidden={isOpen} collapsable={false} style={styles.app}>
         {children}
       </View>
       {sheet && (

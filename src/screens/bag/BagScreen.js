@@ -16,6 +16,7 @@ import { space } from '../../design-system/tokens';
 import { ACTIVE_BAG, activeBag } from '../../domain/bags';
 import { discsInBag, groupByType } from '../../domain/discLists';
 import { useData } from '../../hooks/useData';
+import { useListedDiscs } from '../../hooks/useListedDiscs';
 import { useSelection } from '../../hooks/useSelection';
 
 const styles = StyleSheet.create({ footer: { marginTop: space.md } });
@@ -23,7 +24,7 @@ const styles = StyleSheet.create({ footer: { marginTop: space.md } });
 export function BagScreen({ navigation }) {
   const { t } = useTranslation('bags');
   const bag = useData(activeBag);
-  const allDiscs = useData(data => data.discs);
+  const allDiscs = useListedDiscs();
   const discs = useMemo(
     () => discsInBag(allDiscs, bag?.id),
     [allDiscs, bag?.id],

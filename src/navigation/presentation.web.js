@@ -1,0 +1,41 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useLayoutEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+// The stack would hide a covered screen with display: none, which costs it its layout.
+export const AS_PUSHED = { presentation: 'transparentModal' };
+export const AS_MODAL = AS_PUSHED;
+
+const styles = StyleSheet.create({
+  shown: { flex: 1 },
+  covered: { flex: 1, contentVisibility: 'hidden' },
+});
+
+/** Out of the keyboard's reach while covered; focus comes back to where it was. */
+function Coverable({ children }) {
+  const isShown = useIsFocused();
+  const lastFocused = useRef();
+  useLayoutEffect(() => {
+    if (
+      isShown &&
+      lastFocused.current?.tagName === 'BUTTON' &&
+      !document.activeElement.closest('[role="tablist"]')
+    ) {
+      requestAnimationFrame(() =>
+        lastFocused.current.focus({ preventScroll: true }),
+      );
+    }
+  }, [isShown]);
+  return (
+    <View
+      onFocus={event => {
+        lastFocused.current = event.target;
+      }}
+      style={isShown ? styles.shown : styles.covered}
+    >
+      {children}
+    </View>
+  );
+}
+
+export const screenLayout = ({ children }) => <Coverable>{children}</Coverable>;
