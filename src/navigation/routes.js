@@ -26,6 +26,8 @@ export const PUSHED = {
     require('../screens/disc/DiscDetailScreen').DiscDetailScreen,
   BagsManager: () =>
     require('../screens/bag/BagsManagerScreen').BagsManagerScreen,
+  About: () => require('../screens/settings/AboutScreen').AboutScreen,
+  Licenses: () => require('../screens/settings/LicensesScreen').LicensesScreen,
 };
 
 /** Editors and pickers, which cover the tabs. */

@@ -1,6 +1,10 @@
+import { Problem } from '../domain/problem';
+import { byteLength } from '../domain/text';
+
 // Android cannot read a stored value over about 2 MB, so a long collection continues
 // under numbered keys. Each part is a JSON array of whole records.
 const MAX_PART_LENGTH = 500000;
+const MAX_PART_BYTES = 3 * MAX_PART_LENGTH;
 
 export const partKey = (collection, at) =>
   at ? `${collection}.${at}` : collection;
@@ -15,6 +19,9 @@ function fillPart(records, from, stopAt) {
       (records[at] === stopAt || length + text.length >= MAX_PART_LENGTH)
     )
       break;
+    // Lengths are counted after trimming, so a file can pad a valid record past any size.
+    if (text.length > MAX_PART_LENGTH && byteLength(text) > MAX_PART_BYTES)
+      throw new Problem('recordTooLarge');
     texts.push(text);
     length += text.length + 1;
   }

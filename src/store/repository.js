@@ -42,10 +42,12 @@ export function createRepository(storage) {
     /** `replaced` is data to keep aside in the same transaction. */
     async write({ data, device, replaced }) {
       const next = writeData(data, layout);
+      // Data set aside goes when other data takes its place, or with a store that could not be read.
+      const dropsReplaced = replaced || !layout;
       const entries = {
         ...(!layout && (await blanks(isDataKey))),
         ...next.entries,
-        ...(replaced && (await blanks(key => key.startsWith(REPLACED)))),
+        ...(dropsReplaced && (await blanks(key => key.startsWith(REPLACED)))),
         ...(replaced &&
           mapKeys(writeData(replaced).entries, key => REPLACED + key)),
         device: JSON.stringify(device),
@@ -62,7 +64,9 @@ export function createRepository(storage) {
           key.slice(REPLACED.length),
         ),
       );
-      return stored?.data;
+      if (!stored)
+        throw new Problem('damagedKey', { key: `${REPLACED}schemaVersion` });
+      return stored.data;
     },
 
     /** Every stored value as it lies, for when it cannot be understood. */

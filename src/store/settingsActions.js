@@ -1,7 +1,14 @@
 import * as data from '../domain/data';
+import { Problem } from '../domain/problem';
 import { commit } from './store';
 
 export const changeSettings = changes => commit(data.changeSettings, changes);
 
-export const replaceAllData = (next, message) =>
-  commit(() => next, null, { replaces: true, message });
+/** Replaces only `seen`, the data that the player was asked about: another tab may have written since. */
+export function replaceAllData(next, seen, message) {
+  function replace(current) {
+    if (current !== seen) throw new Problem('dataChanged');
+    return next;
+  }
+  return commit(replace, null, { replaces: true, message });
+}

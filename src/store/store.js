@@ -1,6 +1,6 @@
 import uuid from 'react-native-uuid';
 import { create } from 'zustand';
-import { EMPTY_DATA } from '../domain/data';
+import { COLLECTIONS, EMPTY_DATA } from '../domain/data';
 import { localDay } from '../domain/dates';
 import { Problem } from '../domain/problem';
 import { undoChange } from '../domain/undo';
@@ -12,7 +12,8 @@ const INITIAL = {
   /** 'loading', 'ready', or 'unreadable' with the reason in `fault`. */
   phase: 'loading',
   fault: null,
-  data: EMPTY_DATA,
+  /** A copy, so that data which is not read is never taken for a fresh install's. */
+  data: { ...EMPTY_DATA },
   /** What stays on this device and out of backups. */
   device: {},
   /** `{ text, isError, undo }`, shown over the screen for a while. */
@@ -48,12 +49,14 @@ async function load() {
       ...(await repository.read()),
     });
   } catch (fault) {
-    useStore.setState({ ...INITIAL, phase: 'unreadable', fault });
+    const { data, device } = INITIAL;
+    useStore.setState({ phase: 'unreadable', fault, data, device });
   }
 }
 
+// Unreadable data is tried again too, so that it is never overwritten once it can be read.
 async function catchUp() {
-  if (useStore.getState().phase === 'ready' && (await repository.isStale()))
+  if (useStore.getState().phase !== 'ready' || (await repository.isStale()))
     await load();
 }
 
@@ -69,6 +72,10 @@ export function openStore(storage) {
 
 export const readReplacedData = () => inTurn(repository.readReplaced);
 export const readRawData = () => inTurn(repository.readRaw);
+
+/** Whether replacing the data of `state` sets it aside. A fresh install has nothing to keep. */
+export const keepsReplacedData = ({ data, device }) =>
+  Boolean(device.replacedAt) || COLLECTIONS.some(name => data[name].length > 0);
 
 function context() {
   const now = new Date();
@@ -97,14 +104,14 @@ export function commit(
   return inTurn(async () => {
     await catchUp();
     const before = useStore.getState();
-    const isReady = before.phase === 'ready';
-    if (!isReady && !replaces)
+    if (before.phase !== 'ready' && !replaces)
       throw new Error('The stored data has not been read');
 
     const ctx = context();
     const data = change(before.data, args, ctx);
     const deviceChanges = changeDevice?.(before.device, ctx) ?? {};
-    const replaced = replaces && isReady ? before.data : undefined;
+    const replaced =
+      replaces && keepsReplacedData(before) ? before.data : undefined;
     const device = {
       ...before.device,
       ...deviceChanges,

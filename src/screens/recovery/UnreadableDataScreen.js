@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { importBackup } from '../../components/backup/backupPrompts';
 import { Button } from '../../design-system/Button';
 import { EmptyState } from '../../design-system/EmptyState';
 import { Page } from '../../design-system/Page';
@@ -6,6 +7,8 @@ import { Screen } from '../../design-system/Screen';
 import { confirm } from '../../design-system/sheet/prompts';
 import { EMPTY_DATA } from '../../domain/data';
 import { Problem } from '../../domain/problem';
+import { currentData } from '../../hooks/useData';
+import { useOnce } from '../../hooks/useOnce';
 import { describeProblem } from '../../i18n';
 import { saveRawData } from '../../store/fileActions';
 import { replaceAllData } from '../../store/settingsActions';
@@ -21,14 +24,16 @@ export function UnreadableDataScreen() {
   const fault = useStore(state => state.fault);
   const kind = kindOf(fault);
   const cause = kind === 'failed' ? '' : `${describeProblem(fault)}. `;
+  const onImport = useOnce(importBackup);
 
   async function startEmpty() {
+    const seen = currentData();
     const isSure = await confirm({
       title: t('unreadable.confirmTitle'),
       body: t('unreadable.confirmBody'),
       action: t('unreadable.erase'),
     });
-    if (isSure) replaceAllData(EMPTY_DATA);
+    if (isSure) replaceAllData(EMPTY_DATA, seen);
   }
 
   return (
@@ -42,6 +47,7 @@ export function UnreadableDataScreen() {
         >
           <Button kind="primary" label={t('tryAgain')} onPress={reload} />
           <Button label={t('unreadable.saveRaw')} onPress={saveRawData} />
+          <Button label={t('settings:backup.import')} onPress={onImport} />
           <Button
             kind="danger"
             label={t('unreadable.startEmpty')}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { BackupSection } from '../../components/backup/BackupSection';
 import { WatchStatus } from '../../components/watch/WatchStatus';
 import { RowGroup, Section } from '../../design-system/Card';
 import { Page } from '../../design-system/Page';
@@ -20,6 +21,7 @@ export function SettingsScreen({ navigation }) {
             <SettingRow name="theme" icon="contrast-outline" />
           </RowGroup>
         </Section>
+        <BackupSection />
         <RowGroup>
           <Row
             chevron
@@ -28,6 +30,12 @@ export function SettingsScreen({ navigation }) {
             onPress={() => navigation.navigate('BagsManager')}
           />
           <WatchStatus />
+          <Row
+            chevron
+            icon="information-circle-outline"
+            title={t('about.title')}
+            onPress={() => navigation.navigate('About')}
+          />
         </RowGroup>
       </Page>
     </Screen>

@@ -1,0 +1,131 @@
+import fc from 'fast-check';
+import {
+  DISC_TYPES,
+  RANGES,
+  RETIRED_REASONS,
+  SETTING_CHOICES,
+  WINDS,
+} from '../../src/domain/vocabulary';
+
+const oneOf = choices => fc.constantFrom(...choices);
+const text = maxLength => fc.string({ unit: 'binary', maxLength });
+const name = text(39).map(rest => `N${rest}`);
+const within = ({ min, max, step }) =>
+  fc.integer({ min: min / step, max: max / step }).map(steps => steps * step);
+const time = fc
+  .date({ min: new Date('2000'), max: new Date('2040'), noInvalidDate: true })
+  .map(date => date.toISOString());
+const record = (model, options) =>
+  fc.record(model, { noNullPrototype: true, ...options });
+const some = (item, maxLength) => fc.array(item, { maxLength });
+
+const anyDisc = record({
+  name,
+  ...Object.fromEntries([
+    ...['manufacturer', 'mold', 'plastic', 'color'].map(key => [
+      key,
+      fc.option(text(40)),
+    ]),
+    ...['speed', 'glide', 'turn', 'fade', 'wear'].map(key => [
+      key,
+      within(RANGES[key]),
+    ]),
+  ]),
+  type: oneOf(DISC_TYPES),
+  weightG: fc.option(within(RANGES.weightG)),
+  notes: text(1000),
+  createdAt: time,
+  updatedAt: time,
+  place: fc.nat(11),
+});
+
+const anyCourse = record({
+  name,
+  notes: text(1000),
+  createdAt: time,
+  holes: fc.array(
+    record({
+      par: fc.option(within(RANGES.par)),
+      distanceM: fc.option(within(RANGES.distanceM)),
+      notes: text(1000),
+      winds: fc.subarray(WINDS),
+    }),
+    { minLength: 1, maxLength: 36 },
+  ),
+});
+
+function placed({ place, ...disc }, bags) {
+  const bagId = bags[place]?.id ?? null;
+  const retiredReason = RETIRED_REASONS[place - 8] ?? null;
+  const unretired = bagId ? 'bag' : 'shelf';
+  return {
+    ...disc,
+    status: retiredReason ? 'retired' : unretired,
+    bagId,
+    retiredReason,
+    retiredAt: retiredReason && disc.updatedAt.slice(0, 10),
+  };
+}
+
+const withIds = (kind, records) =>
+  records.map((one, at) => ({ id: `${kind}-${at}`, ...one }));
+
+function linked(parts) {
+  const bags = withIds('bag', parts.bags);
+  const discs = withIds('disc', parts.discs).map(disc => placed(disc, bags));
+  const courses = withIds('course', parts.courses);
+  const holes = withIds(
+    'hole',
+    courses.flatMap(course =>
+      course.holes.map((hole, at) => ({
+        ...hole,
+        courseId: course.id,
+        number: at + 1,
+      })),
+    ),
+  );
+  const plans = holes.flatMap((hole, at) =>
+    hole.winds.map(wind => ({
+      holeId: hole.id,
+      wind,
+      discId: discs[at]?.id ?? null,
+      note: hole.notes,
+    })),
+  );
+  return {
+    discs,
+    bags,
+    courses: courses.map(({ holes: own, ...course }) => ({
+      ...course,
+      holeCount: own.length,
+    })),
+    holes: holes.map(({ winds, ...hole }) => hole),
+    plans: withIds('plan', plans),
+    settings: { ...parts.settings, activeBagId: bags[0]?.id ?? null },
+  };
+}
+
+/** Valid data of any kind, built without the app's own rules. */
+export const anyData = record({
+  discs: some(anyDisc, 20),
+  bags: some(record({ name, createdAt: time }), 4),
+  courses: some(anyCourse, 2),
+  settings: record(
+    Object.fromEntries(
+      Object.entries(SETTING_CHOICES).map(([key, choices]) => [
+        key,
+        oneOf(choices),
+      ]),
+    ),
+    { requiredKeys: ['units', 'diceSource', 'diceType'] },
+  ),
+}).map(linked);
+
+/** What `pickFile` gives for a file that holds `content`: text, bytes or a document. */
+export function fileOf(content) {
+  const isRaw = typeof content === 'string' || Buffer.isBuffer(content);
+  return {
+    name: 'backup.json',
+    bytes: Buffer.from(isRaw ? content : JSON.stringify(content)),
+  };
+}

@@ -1,0 +1,43 @@
+import { COLLECTIONS } from './data';
+import { isDateTime } from './dates';
+import { fromDocument, toDocument } from './document';
+import { Problem } from './problem';
+
+/** Compact, like storage, so that whatever fits there fits in a file that can be imported. */
+export function writeBackup(data, exportedAt) {
+  const { schemaVersion, ...content } = toDocument(data);
+  return JSON.stringify({ schemaVersion, exportedAt, ...content });
+}
+
+function parse(text) {
+  if (!text.trim()) throw new Problem('settings:causes.empty');
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw new Problem('settings:causes.notJson');
+  }
+}
+
+/** `{ data, exportedAt }`, or a thrown Problem that names the first fault. */
+export function readBackup(text) {
+  const document = parse(text);
+  const data = fromDocument(document);
+  // The date is only shown, so a bad one is no reason to refuse a player's discs.
+  const { exportedAt } = document;
+  const isDated = typeof exportedAt === 'string' && isDateTime(exportedAt);
+  return { data, exportedAt: isDated ? exportedAt : null };
+}
+
+const REFUSALS = {
+  newerVersion: 'newer',
+  fileTooLarge: 'tooLarge',
+  tooManyDiscs: 'tooLarge',
+  fileUnreadable: 'unread',
+};
+
+/** Why a file was refused. One that is newer, too large or out of reach may well be valid. */
+export const refusalOf = problem => REFUSALS[problem.code] ?? 'invalid';
+
+/** `[collection, count in one, count in other]` for each kind of record. */
+export const compareCounts = (one, other) =>
+  COLLECTIONS.map(name => [name, one[name].length, other?.[name].length]);

@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { t } from '../i18n';
+import { entitlement } from '../services/entitlement';
+import { notify } from '../store/store';
+
+const PATIENCE_MS = 15000;
+
+/** The purchase's state, and `request('purchase' | 'restore')`, which tells the player how it went. */
+export function usePurchase() {
+  const [isUnlocked, setUnlocked] = useState(() => entitlement.isUnlocked());
+  const [isWaiting, setWaiting] = useState(false);
+
+  async function request(call) {
+    setWaiting(true);
+    // A slow store's answer still counts when it comes.
+    const timer = setTimeout(() => {
+      setWaiting(false);
+      notify({ isError: true, text: t('settings:purchase.slow') });
+    }, PATIENCE_MS);
+    try {
+      await entitlement[call]();
+      const isOwned = entitlement.isUnlocked();
+      setUnlocked(isOwned);
+      notify({
+        text: t(
+          isOwned
+            ? 'settings:purchase.confirmed'
+            : 'settings:purchase.notFound',
+        ),
+      });
+    } catch (error) {
+      notify({ isError: true, text: error.message });
+    } finally {
+      clearTimeout(timer);
+      setWaiting(false);
+    }
+  }
+
+  return { isUnlocked, isWaiting, request };
+}
