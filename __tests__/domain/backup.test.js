@@ -86,9 +86,9 @@ test('the active bag is the one in the settings, else the flagged one, else the 
 test.each([
   [' \n', 'It is empty'],
   ['name,speed', 'It is cut short or damaged, or is not a JSON file'],
-  ['null', 'It has no format version'],
-  ['[]', 'It has no format version'],
-  ['{"schemaVersion":"1"}', 'It has no format version'],
+  ['null', 'Its format version is missing or is not a number'],
+  ['[]', 'Its format version is missing or is not a number'],
+  ['{"schemaVersion":"1"}', 'Its format version is missing or is not a number'],
   ['{"schemaVersion":1}', 'The list of discs is missing'],
   [
     '{"schemaVersion":2}',
@@ -136,4 +136,23 @@ test.each([
   expect(
     causeOf(edited(document => Object.assign(document[collection][0], fields))),
   ).toBe(cause);
+});
+
+test.each([
+  ['2026-05-02 09:10:00Z', '2026-05-02T09:10:00Z'],
+  ['2026-05-02T09:10:00+0530', '2026-05-02T09:10:00+05:30'],
+  ['2026-05-02 09:10:00.5-0400', '2026-05-02T09:10:00.5-04:00'],
+])('the time %s is read as %s', (written, time) => {
+  const { data, exportedAt } = readBackup(
+    JSON.stringify(plain, (key, value) =>
+      /^(created|updated|exported)At$/.test(key) ? written : value,
+    ),
+  );
+  const [disc] = data.discs;
+  expect([
+    exportedAt,
+    disc.createdAt,
+    disc.updatedAt,
+    data.bags[0].createdAt,
+  ]).toEqual(Array(4).fill(time));
 });

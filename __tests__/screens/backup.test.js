@@ -76,7 +76,7 @@ test('a second import warns that the data set aside will go', async () => {
   await tap('Replace');
   await offer(plain);
   expectText(
-    `The data set aside on ${formatTime(NOW)} is erased for good. To keep it, swap back and export it first.`,
+    `The data set aside on ${formatTime(NOW)} will be erased for good. To keep it, swap back and export it first.`,
   );
 });
 
@@ -147,7 +147,7 @@ describe('unreadable stored data', () => {
     const storage = await launchWith({ 'discs.1': '[{"id' });
     expectText('Your data is damaged');
     await offer(plain);
-    expectText(/^Everything stored on this device is erased for good/);
+    expectText(/^Everything stored on this device will be erased for good/);
     await tap('Replace');
     expect(rowNames()).toHaveLength(8);
     expect((await storedData(storage)).discs).toEqual(plain.discs);

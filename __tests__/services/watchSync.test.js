@@ -101,7 +101,7 @@ test.each([
   ['switching bags', 'Spare: Berg', () => bags.activateBag(idOf('Spare'))],
   ['renaming the bag', 'Open: Aviar', () => bags.renameBag(idOf('Main'), 'Open')],
   ['deleting the bag', 'Spare: Berg', () => bags.deleteBag(idOf('Main'))],
-  ['an import', ': ', () => replaceAllData(EMPTY_DATA)],
+  ['an import', ': ', () => replaceAllData(EMPTY_DATA, useStore.getState().data)],
 ])('sends once after %s', async (_, expected, change) => {
   expect(await change()).toBe(true);
   await settle();

@@ -18,12 +18,27 @@ function parse(text) {
   }
 }
 
+/** Other tools put a space for the T, or no colon in the offset, which not every engine parses. */
+const strictTime = time =>
+  typeof time === 'string'
+    ? time.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2')
+    : time;
+
+function tidyTimes(document) {
+  const lists = COLLECTIONS.map(name => document?.[name]).filter(Array.isArray);
+  for (const record of lists.flat()) {
+    if (record?.createdAt) record.createdAt = strictTime(record.createdAt);
+    if (record?.updatedAt) record.updatedAt = strictTime(record.updatedAt);
+  }
+}
+
 /** `{ data, exportedAt }`, or a thrown Problem that names the first fault. */
 export function readBackup(text) {
   const document = parse(text);
+  tidyTimes(document);
   const data = fromDocument(document);
   // The date is only shown, so a bad one is no reason to refuse a player's discs.
-  const { exportedAt } = document;
+  const exportedAt = strictTime(document.exportedAt);
   const isDated = typeof exportedAt === 'string' && isDateTime(exportedAt);
   return { data, exportedAt: isDated ? exportedAt : null };
 }
