@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { BackupSection } from '../../components/backup/BackupSection';
+import { SpreadsheetRows } from '../../components/spreadsheet/SpreadsheetRows';
 import { WatchStatus } from '../../components/watch/WatchStatus';
 import { RowGroup, Section } from '../../design-system/Card';
 import { Page } from '../../design-system/Page';
@@ -22,6 +23,7 @@ export function SettingsScreen({ navigation }) {
           </RowGroup>
         </Section>
         <BackupSection />
+        <SpreadsheetRows />
         <RowGroup>
           <Row
             chevron
