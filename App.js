@@ -9,6 +9,8 @@ import { SheetHost } from './src/design-system/sheet/SheetHost';
 import { makeStyles, ThemeProvider, useTheme } from './src/design-system/theme';
 import { useSetting } from './src/hooks/useData';
 import { useWatchSync } from './src/hooks/useWatchSync';
+// Metro loads a named import on first use, which is too late for `useTranslation`.
+import './src/i18n';
 import { Navigation } from './src/navigation/Navigation';
 import { CrashScreen } from './src/screens/recovery/CrashScreen';
 import { useStore } from './src/store/store';
