@@ -244,3 +244,11 @@ test('a change lands on top of what another tab wrote unannounced', async () => 
     settings: { ...theirs.settings, units: 'ft' },
   });
 });
+
+test('a twin of a disc with the highest twin number leaves storage readable', async () => {
+  const discs = [{ ...model, twinNumber: 1e6 }];
+  const storage = await open(storageWith({ ...EMPTY_DATA, discs }));
+  await commit(addDiscs, [mold('Zone')]);
+  await commit(addDiscs, [mold('Zone')]);
+  expect((await storedData(storage)).discs).toHaveLength(3);
+});

@@ -6,6 +6,7 @@ import {
   DISC_TYPES,
   LENGTHS,
   MAX_HISTORY,
+  MAX_TWIN_NUMBER,
   RANGES,
   RETIRED_REASONS,
   SETTING_CHOICES,
@@ -103,7 +104,7 @@ export const discSchema = v.object({
   updatedAt: dateTime,
   retiredNote: addition(text(LENGTHS.notes)),
   history: addition(v.pipe(v.array(historyEntry), v.maxLength(MAX_HISTORY))),
-  twinNumber: addition(number({ min: 1, max: 1e6, step: 1 })),
+  twinNumber: addition(number({ min: 1, max: MAX_TWIN_NUMBER, step: 1 })),
 });
 
 export const bagSchema = v.object({

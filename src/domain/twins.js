@@ -1,6 +1,7 @@
 import { colorOf } from './color';
 import { mapChanged } from './data';
 import { memoize } from './memo';
+import { MAX_TWIN_NUMBER } from './vocabulary';
 
 // Twins are discs whose rows would look the same, so each gets a number.
 
@@ -42,7 +43,9 @@ export function pinTwinNumbers(discs, examples) {
   const numbers = twinNumbers(discs);
   return mapChanged(discs, disc => {
     const twinNumber = numbers.get(disc.id) ?? disc.twinNumber;
-    return looks.has(looksOf(disc)) && twinNumber !== disc.twinNumber
+    return looks.has(looksOf(disc)) &&
+      twinNumber !== disc.twinNumber &&
+      twinNumber <= MAX_TWIN_NUMBER
       ? { ...disc, twinNumber }
       : disc;
   });

@@ -25,6 +25,7 @@ export const RANGES = {
 export const LENGTHS = { label: 40, courseName: 80, notes: 1000 };
 
 export const MAX_DISCS = 10000;
+export const MAX_TWIN_NUMBER = 1e6;
 export const MAX_HISTORY = 100;
 /** For a file and for the data as a whole, so that every export imports again. */
 export const MAX_BYTES = 50 * 1024 * 1024;
