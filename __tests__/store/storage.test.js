@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { readBackup, writeBackup } from '../../src/domain/backup';
 import { EMPTY_DATA } from '../../src/domain/data';
-import { addDiscs } from '../../src/domain/discs';
+import { addDiscs, deleteDiscs } from '../../src/domain/discs';
 import { MAX_BYTES, MAX_DISCS } from '../../src/domain/vocabulary';
 import { createStorageStandIn } from '../../src/services/storageStandIn';
 import { createRepository } from '../../src/store/repository';
@@ -248,7 +248,7 @@ test('a change lands on top of what another tab wrote unannounced', async () => 
 test('a twin of a disc with the highest twin number leaves storage readable', async () => {
   const discs = [{ ...model, twinNumber: 1e6 }];
   const storage = await open(storageWith({ ...EMPTY_DATA, discs }));
-  await commit(addDiscs, [mold('Zone')]);
-  await commit(addDiscs, [mold('Zone')]);
-  expect((await storedData(storage)).discs).toHaveLength(3);
+  await commit(addDiscs, [mold('Zone'), mold('Zone')]);
+  expect(await commit(deleteDiscs, [model.id])).toBe(true);
+  expect((await storedData(storage)).discs).toHaveLength(2);
 });
