@@ -10,8 +10,16 @@ export function dateOfDay(day) {
   return new Date(year, month - 1, date, 12);
 }
 
+// Counted in UTC, whose calendar skips no day: Samoa had no 30 December 2011.
+export function addDays(day, days) {
+  const [year, month, date] = day.split('-').map(Number);
+  return new Date(Date.UTC(year, month - 1, date + days))
+    .toISOString()
+    .slice(0, 10);
+}
+
 export const isDay = text =>
-  /^\d{4}-\d\d-\d\d$/.test(text) && localDay(dateOfDay(text)) === text;
+  /^[1-9]\d{3}-\d\d-\d\d$/.test(text) && addDays(text, 0) === text;
 
 const DATE_TIME =
   /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)?$/;
@@ -22,9 +30,3 @@ export const isDateTime = text =>
 /** Oldest first. Imported times may carry offsets, so their text does not sort. */
 export const byCreation = (a, b) =>
   Date.parse(a.createdAt) - Date.parse(b.createdAt);
-
-export function addDays(day, days) {
-  const date = dateOfDay(day);
-  date.setDate(date.getDate() + days);
-  return localDay(date);
-}

@@ -95,7 +95,13 @@ export const searchTextOf = memoize(disc => {
 export function searchDiscs(discs, query) {
   const words = fold(query).split(/\s+/).filter(Boolean);
   if (!words.length) return discs;
-  const hasWords = text => words.every(word => text.includes(word));
+  // Without its punctuation too, so that "md-3" finds an MD3.
+  const spellings = words.map(word => [word, squash(word) || word]);
+  const hasWords = text =>
+    spellings.every(
+      ([word, plain]) =>
+        text.includes(word) || (plain !== word && text.includes(plain)),
+    );
   const [byTitle, others] = [[], []];
   discs.forEach(disc => {
     const { title, all } = searchTextOf(disc);
