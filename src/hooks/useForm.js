@@ -29,8 +29,11 @@ export function useForm(initial, problemsOf) {
     if (Date.now() - savedAt.current < DOUBLE_TAP_MS) return;
     const [faulty] = Object.keys(problemsOf(values));
     setWasTried(Boolean(faulty));
-    if (faulty) inputs.current[faulty]?.focus();
-    else if (await save(values)) {
+    if (faulty) {
+      // Taking focus is what scrolls to a field, so one that has it gives it up first.
+      inputs.current[faulty]?.blur();
+      inputs.current[faulty]?.focus();
+    } else if (await save(values)) {
       savedAt.current = Date.now();
       then();
     }

@@ -2,6 +2,7 @@ import { ACTIVE_BAG, activeBag } from '../domain/bags';
 import { findById } from '../domain/data';
 import * as discs from '../domain/discs';
 import { t } from '../i18n';
+import { dropDraft } from './drafts';
 import { commit } from './store';
 
 /** A sentence's subject: the disc by name, or how many. */
@@ -33,6 +34,15 @@ export const addDisc = (fields, { announce } = {}) =>
   });
 
 export const editDisc = (id, fields) => commit(discs.editDisc, { id, fields });
+
+export const notesDraftKey = id => `notes:${id}`;
+
+/** As `editDisc`; notes among the fields outdate any left unsaved on Disc Detail. */
+export async function saveFromEditor(id, fields) {
+  const isSaved = await editDisc(id, fields);
+  if (isSaved && 'notes' in fields) dropDraft(notesDraftKey(id));
+  return isSaved;
+}
 
 export const stepWear = (id, step) => commit(discs.stepWear, { id, step });
 

@@ -47,6 +47,9 @@ export function typeDraft(key, draft) {
   timers.set(key, setTimeout(saveDraft, PAUSE_MS, key));
 }
 
+/** For when the text is saved from elsewhere, which an older draft must not overwrite. */
+export const dropDraft = key => useDrafts.setState({ [key]: undefined });
+
 /** Saves the draft, and lets the stored text take its place. */
 export async function finishDraft(key, { isLeaving } = {}) {
   const draft = draftOf(key);

@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
+import { Announcement } from '../../design-system/Announcement';
 import { IconButton } from '../../design-system/Button';
 import { Card } from '../../design-system/Card';
 import { Text } from '../../design-system/Text';
@@ -21,20 +23,22 @@ export function WearCard({ disc: { id, wear } }) {
   const { t } = useTranslation('discs');
   const bar = useWearBarStyles();
   const name = t('field.wear').toLowerCase();
+  const [title, wearName] = [t('detail.wear', { wear }), t(`wearName.${wear}`)];
+  const [wasStepped, setWasStepped] = useState(false);
   const step = by => () => {
+    setWasStepped(true);
     haptics.select();
     stepWear(id, by);
   };
   return (
     <Card padded style={styles.card}>
       <View style={styles.gauge}>
-        <Text variant="strong" aria-live="polite">
-          {t('detail.wear', { wear })}
-          <Text
-            variant="caption"
-            tone="muted"
-          >{`  ${t(`wearName.${wear}`)}`}</Text>
-        </Text>
+        <Announcement text={wasStepped && `${title}, ${wearName}`}>
+          <Text variant="strong">
+            {title}
+            <Text variant="caption" tone="muted">{`  ${wearName}`}</Text>
+          </Text>
+        </Announcement>
         <View style={bar.track}>
           <Animated.View
             style={[bar.fill, GLIDE, { width: `${wear * 10}%` }]}

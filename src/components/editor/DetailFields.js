@@ -4,6 +4,7 @@ import { Card, Section } from '../../design-system/Card';
 import { Row } from '../../design-system/Row';
 import { choose } from '../../design-system/sheet/prompts';
 import { TextField } from '../../design-system/TextField';
+import { ACTIVE_BAG } from '../../domain/bags';
 import { nearestTyped } from '../../domain/numbers';
 import { RANGES } from '../../domain/vocabulary';
 import { useData } from '../../hooks/useData';
@@ -18,7 +19,10 @@ const styles = StyleSheet.create({ card: { padding: 12 } });
 function BagField({ form }) {
   const { t } = useTranslation('discs');
   const options = placeOptions(useData(data => data.bags));
-  const value = form.values.bagId;
+  const activeId = useData(data => data.settings.activeBagId);
+  const chosen = form.values.bagId;
+  // "Save and add another" can create the bag that was only promised.
+  const value = chosen === ACTIVE_BAG ? (activeId ?? chosen) : chosen;
   async function chooseBag() {
     const bagId = await choose({ title: t('field.bagId'), options, value });
     if (bagId !== undefined) form.set({ bagId });

@@ -20,7 +20,7 @@ import { isRetired } from '../../domain/discs';
 import { currentData } from '../../hooks/useData';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { addDisc, editDisc } from '../../store/discActions';
+import { addDisc, saveFromEditor } from '../../store/discActions';
 
 /** Edits the disc `id`, or starts a new one as a `copyOf` another or in the bag `bagId`. */
 function startingPoint({ id, copyOf, bagId } = {}) {
@@ -46,8 +46,9 @@ export function DiscEditorScreen({ route }) {
     form.submit(
       values =>
         disc
-          ? editDisc(disc.id, changedFields(values, initial))
-          : addDisc(fieldsOf(values)),
+          ? saveFromEditor(disc.id, changedFields(values, initial))
+          : // A copy returns to its original, where nothing else shows that it was made.
+            addDisc(fieldsOf(values), { announce: !isBlank }),
       leave,
     );
 

@@ -1,0 +1,78 @@
+import { screen } from '@testing-library/react-native';
+import {
+  control,
+  field,
+  fill,
+  launch,
+  pick,
+  rowNames,
+  tap,
+} from '../support/app';
+import { playerData } from '../support/samples';
+import { storedData } from '../support/store';
+
+async function openManager(data) {
+  const storage = await launch(data);
+  await tap(/switch bag$/);
+  await tap('Manage bags');
+  return storage;
+}
+
+const bagLines = () =>
+  screen.queryAllByRole('radio').map(line => line.props.accessibilityLabel);
+
+test('the first bag made is active, and a bag needs a name', async () => {
+  await openManager();
+  expect(screen.getByText('No bags yet')).toBeVisible();
+  await tap('New bag');
+  await tap('Save');
+  expect(screen.getByText('Required')).toBeVisible();
+  await fill({ 'Bag name': ' League ' });
+  await tap('Save');
+  await tap('New bag');
+  await fill({ 'Bag name': 'Woods' });
+  await tap('Save');
+  expect(bagLines()).toEqual(['League, 0 discs · Active', 'Woods, 0 discs']);
+});
+
+test('the Bag follows the active bag and its new name', async () => {
+  await openManager(playerData());
+  await pick(/^Woods/);
+  await tap('Rename Woods');
+  await fill({ 'Bag name': 'Forest' });
+  await tap('Save');
+  await tap('Back');
+  expect(rowNames()).toEqual(['Mako3']);
+  await tap('Forest, switch bag');
+  await pick(/^Tournament/);
+  expect(rowNames()).toHaveLength(8);
+});
+
+test('Undo brings back a deleted bag, active and with its discs', async () => {
+  const data = playerData();
+  const storage = await openManager(data);
+  await tap('Delete Tournament');
+  expect(
+    screen.getByText('Tournament deleted. Its 8 discs are on the shelf'),
+  ).toBeVisible();
+  expect(bagLines()).toEqual(['Woods, 1 disc · Active']);
+  await tap('Undo');
+  expect(await storedData(storage)).toEqual(data);
+});
+
+test('failed writes change no bag, and keep a typed name', async () => {
+  const storage = await openManager(playerData());
+  storage.failWrites = true;
+  await pick(/^Woods/);
+  expect(screen.getByText("Couldn't save. Try again")).toBeVisible();
+  await tap('Delete Woods');
+  expect(bagLines()).toEqual(['Tournament, 8 discs · Active', 'Woods, 1 disc']);
+
+  await tap('New bag');
+  await fill({ 'Bag name': 'Glow round' });
+  await tap('Save');
+  expect(field('Bag name')).toHaveDisplayValue('Glow round');
+  storage.failWrites = false;
+  await tap('Save');
+  expect(control(/^Glow round/, 'radio')).not.toBeChecked();
+});
