@@ -192,3 +192,15 @@ test('an edit keeps half steps, and can change the bag', async () => {
     bagId: data.bags[1].id,
   });
 });
+
+test('a color comes from a swatch, a word or the picker', async () => {
+  const storage = await startDisc({ Name: 'Dyed' });
+  await pick('Yellow');
+  expect(control('Yellow', 'radio')).toBeChecked();
+  await fill({ Color: 'Hot Pink' });
+  expect(control('Yellow', 'radio')).not.toBeChecked();
+  await tap('Pick any color');
+  await tap('Use this color');
+  await tap('Save');
+  expect((await storedData(storage)).discs[0].color).toBe('#FF69B4');
+});

@@ -23,6 +23,8 @@ const useStyles = makeStyles(theme => ({
     outlineOffset: -2,
   },
   multiline: { minHeight: 92, textAlignVertical: 'top' },
+  // A phone grows the box with its text, which would take the caret under the keyboard.
+  typing: { maxHeight: 180 },
   focused: { outlineWidth: 2, outlineColor: theme.accent },
   invalid: { borderColor: theme.danger, outlineColor: theme.danger },
 }));
@@ -49,9 +51,11 @@ export function Input({ label, invalid, style, onFocus, onBlur, ...props }) {
         setFocused(false);
         onBlur?.();
       }}
+      onLayout={props.multiline && (() => focused && revealFocused?.())}
       style={[
         styles.input,
         props.multiline && styles.multiline,
+        props.multiline && focused && styles.typing,
         focused && styles.focused,
         invalid && styles.invalid,
         style,
