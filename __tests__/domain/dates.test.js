@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { pathToFileURL } from 'node:url';
 import fc from 'fast-check';
 import { addDays, byCreation, isDateTime, isDay } from '../../src/domain/dates';
 import { forAll } from '../support/properties';
@@ -28,7 +29,7 @@ test.each([
       process.execPath,
       [
         '--import',
-        './scripts/with-src.mjs',
+        pathToFileURL('scripts/with-src.mjs').href,
         '--input-type=module',
         '-e',
         IN_ZONE,

@@ -6,6 +6,7 @@ import {
   launch,
   pick,
   rowNames,
+  settle,
   tap,
 } from '../support/app';
 import { playerData } from '../support/samples';
@@ -75,4 +76,14 @@ test('failed writes change no bag, and keep a typed name', async () => {
   storage.failWrites = false;
   await tap('Save');
   expect(control(/^Glow round/, 'radio')).not.toBeChecked();
+});
+
+test('a double tap does not delete the bag that moves up', async () => {
+  await openManager(playerData());
+  await tap('Delete Tournament');
+  await tap('Delete Woods');
+  expect(bagLines()).toEqual(['Woods, 1 disc · Active']);
+  await settle(500);
+  await tap('Delete Woods');
+  expect(bagLines()).toEqual([]);
 });

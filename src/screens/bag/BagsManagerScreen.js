@@ -13,14 +13,17 @@ import { Row } from '../../design-system/Row';
 import { Screen, TopBar } from '../../design-system/Screen';
 import { countsByBag } from '../../domain/bags';
 import { useData } from '../../hooks/useData';
+import { useOnce } from '../../hooks/useOnce';
 import { activateBag, deleteBag } from '../../store/bagActions';
+
+const DOUBLE_TAP_MS = 500;
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', paddingRight: 4 },
   bag: { flex: 1 },
 });
 
-function BagLine({ bag }) {
+function BagLine({ bag, onDelete }) {
   const { t } = useTranslation('bags');
   const count = useData(data => countsByBag(data.discs).get(bag.id) ?? 0);
   const isActive = useData(data => data.settings.activeBagId === bag.id);
@@ -50,7 +53,7 @@ function BagLine({ bag }) {
         label={t('delete', { name: bag.name })}
         icon="trash-outline"
         tone="muted"
-        onPress={() => deleteBag(bag.id)}
+        onPress={() => onDelete(bag.id)}
       />
     </View>
   );
@@ -59,6 +62,13 @@ function BagLine({ bag }) {
 export function BagsManagerScreen() {
   const { t } = useTranslation('bags');
   const bags = useData(data => data.bags);
+  // The next bag moves up under the finger, and deleting it would end this one's Undo.
+  const remove = useOnce(async id => {
+    if (await deleteBag(id))
+      await new Promise(resolve => {
+        setTimeout(resolve, DOUBLE_TAP_MS);
+      });
+  });
   return (
     <Screen>
       <TopBar title={t('title')} />
@@ -66,7 +76,7 @@ export function BagsManagerScreen() {
         {bags.length ? (
           <RowGroup role="radiogroup" aria-label={t('switchTitle')}>
             {bags.map(bag => (
-              <BagLine key={bag.id} bag={bag} />
+              <BagLine key={bag.id} bag={bag} onDelete={remove} />
             ))}
           </RowGroup>
         ) : (
