@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
+import { ListCell } from './ListCell';
 import { space } from './tokens';
 
 // The end clears a toast.
@@ -21,6 +22,7 @@ export function List({ items, header, footer, empty, ...props }) {
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       ListEmptyComponent={empty}
+      CellRendererComponent={ListCell}
       drawDistance={DRAW_AHEAD}
       overrideProps={FIRST_DRAW}
       maintainVisibleContentPosition={NO_ANCHOR}

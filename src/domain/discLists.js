@@ -14,12 +14,29 @@ const nameKey = memoize(disc =>
 );
 const createdTime = memoize(disc => Date.parse(disc.createdAt));
 
-/** By a number, then by name; ties keep their order of entry. */
-const sortBy = (discs, rank) =>
+const sortByName = discs =>
   discs
-    .map(disc => ({ disc, rank: rank(disc), name: nameKey(disc) }))
-    .sort((a, b) => a.rank - b.rank || compare(a.name, b.name))
-    .map(entry => entry.disc);
+    .map(disc => [nameKey(disc), disc])
+    .sort((a, b) => compare(a[0], b[0]))
+    .map(entry => entry[1]);
+
+/** By a number, keeping the given order within each. Ranks are few, so this is nearly linear. */
+function sortByRank(discs, rankOf) {
+  const groups = new Map();
+  discs.forEach(disc => {
+    const rank = rankOf(disc);
+    if (groups.has(rank)) groups.get(rank).push(disc);
+    else groups.set(rank, [disc]);
+  });
+  return [...groups.keys()]
+    .sort((a, b) => a - b)
+    .flatMap(rank => groups.get(rank));
+}
+
+const sortBy = (discs, rankOf) => sortByRank(sortByName(discs), rankOf);
+const ownedByName = memoize(discs =>
+  sortByName(discs.filter(disc => !isRetired(disc))),
+);
 
 const RANKS = {
   name: () => 0,
@@ -38,14 +55,11 @@ export const discsInBag = (discs, bagId) =>
 
 /** Every disc that is not retired, in one of the collection's sort orders. */
 export const collectionOf = (discs, sort) =>
-  sortBy(
-    discs.filter(disc => !isRetired(disc)),
-    RANKS[sort],
-  );
+  sortByRank(ownedByName(discs), RANKS[sort]);
 
 /** What could join a bag, by name. */
 export function discsOutside(discs, bagId) {
-  const owned = collectionOf(discs, 'name');
+  const owned = ownedByName(discs);
   return {
     onShelf: owned.filter(disc => !disc.bagId),
     inOtherBags: owned.filter(disc => disc.bagId && disc.bagId !== bagId),
@@ -78,7 +92,7 @@ export const filterDiscs = (discs, { type, status, stability }) =>
       (!stability || stabilityOf(disc) === stability),
   );
 
-export const searchTextOf = memoize(disc => {
+const searchTextOf = memoize(disc => {
   const title = `${fold(disc.name)} ${squash(disc.name)} ${squash(disc.mold ?? '')}`;
   const rest = [
     disc.mold,
