@@ -22,7 +22,12 @@ const useStyles = makeStyles(theme => ({
     outlineWidth: 0,
     outlineOffset: -2,
   },
-  multiline: { minHeight: 92, textAlignVertical: 'top' },
+  // In a browser, `fieldSizing` grows the box with its text, as a phone does.
+  multiline: {
+    minHeight: 92,
+    textAlignVertical: 'top',
+    fieldSizing: 'content',
+  },
   // A phone grows the box with its text, which would take the caret under the keyboard.
   typing: { maxHeight: 180 },
   focused: { outlineWidth: 2, outlineColor: theme.accent },

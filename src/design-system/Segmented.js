@@ -14,7 +14,7 @@ const useStyles = makeStyles(theme => ({
   // The border is the track showing through, and keeps the whole height tappable.
   segment: {
     flexGrow: 1,
-    minWidth: 64,
+    minWidth: 56,
     minHeight: TOUCH,
     alignItems: 'center',
     justifyContent: 'center',

@@ -46,6 +46,8 @@ const RANKS = {
   newest: disc => -createdTime(disc),
 };
 
+export const inNameOrder = records => sortBy(records, RANKS.name);
+
 /** By type, then speed, then name. */
 export const inBagOrder = discs =>
   sortBy(discs, disc => DISC_TYPES.indexOf(disc.type) * 100 + disc.speed);

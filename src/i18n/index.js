@@ -5,6 +5,7 @@ import { formatNumber } from '../domain/numbers';
 import bags from './en/bags.json';
 import chart from './en/chart.json';
 import common from './en/common.json';
+import courses from './en/courses.json';
 import dice from './en/dice.json';
 import discs from './en/discs.json';
 import problems from './en/problems.json';
@@ -21,6 +22,7 @@ i18next.use(initReactI18next).init({
       bags,
       chart,
       common,
+      courses,
       dice,
       discs,
       problems,

@@ -10,6 +10,10 @@ export const TABS = {
     load: () =>
       require('../screens/collection/CollectionScreen').CollectionScreen,
   },
+  Courses: {
+    icon: 'flag',
+    load: () => require('../screens/courses/CoursesScreen').CoursesScreen,
+  },
   Dice: {
     icon: 'dice',
     load: () => require('../screens/dice/DiceScreen').DiceScreen,
@@ -26,6 +30,12 @@ export const PUSHED = {
     require('../screens/disc/DiscDetailScreen').DiscDetailScreen,
   BagsManager: () =>
     require('../screens/bag/BagsManagerScreen').BagsManagerScreen,
+  CourseDetail: () =>
+    require('../screens/courses/CourseDetailScreen').CourseDetailScreen,
+  HolePlanner: () =>
+    require('../screens/courses/HolePlannerScreen').HolePlannerScreen,
+  PlannedHoles: () =>
+    require('../screens/courses/PlannedHolesScreen').PlannedHolesScreen,
   About: () => require('../screens/settings/AboutScreen').AboutScreen,
   Licenses: () => require('../screens/settings/LicensesScreen').LicensesScreen,
 };
@@ -39,4 +49,7 @@ export const MODALS = {
     require('../screens/disc/DiscEditorScreen').DiscEditorScreen,
   AddFromCollection: () =>
     require('../screens/bag/AddFromCollectionScreen').AddFromCollectionScreen,
+  CourseEditor: () =>
+    require('../screens/courses/CourseEditorScreen').CourseEditorScreen,
+  PlanDisc: () => require('../screens/courses/PlanDiscScreen').PlanDiscScreen,
 };

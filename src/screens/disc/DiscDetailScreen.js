@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { PlannedHoles } from '../../components/courses/PlannedHoles';
 import { DiscHistory } from '../../components/detail/DiscHistory';
 import { DiscNotes } from '../../components/detail/DiscNotes';
 import { DiscPlace } from '../../components/detail/DiscPlace';
@@ -73,6 +74,7 @@ export function DiscDetailScreen({ navigation, route }) {
           <RowGroup>
             <DiscPlace disc={disc} />
           </RowGroup>
+          <PlannedHoles disc={disc} />
         </Section>
         <ButtonRow>
           <Button

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { TextField } from '../../design-system/TextField';
+import { space } from '../../design-system/tokens';
+import { HOLE_INPUTS, holeProblem } from '../../domain/courseForm';
+import { useAutosave } from '../../hooks/useAutosave';
+import { useSetting } from '../../hooks/useData';
+import { editHole } from '../../store/courseActions';
+
+const styles = StyleSheet.create({
+  fields: { gap: space.sm },
+  pair: { flexDirection: 'row', gap: space.sm },
+  half: { flex: 1 },
+  notes: { minHeight: 46 },
+});
+
+function HoleField({ hole, name, units, ...props }) {
+  const { t } = useTranslation('courses');
+  const { show, read } = HOLE_INPUTS[name];
+  const field = useAutosave({
+    // Unsaved feet must not come back as meters.
+    key: [name, hole.id, units].join(':'),
+    saved: show(hole, units),
+    check: text => holeProblem(read(text, units)),
+    save: text => editHole(hole.id, read(text, units)),
+  });
+  return (
+    <TextField label={t(`input.${name}`, { units })} {...field} {...props} />
+  );
+}
+
+export function HoleFields({ hole }) {
+  const units = useSetting('units');
+  const number = { hole, keyboardType: 'number-pad', selectTextOnFocus: true };
+  return (
+    <View style={styles.fields}>
+      <View style={styles.pair}>
+        <View style={styles.half}>
+          <HoleField name="par" {...number} />
+        </View>
+        <View style={styles.half}>
+          <HoleField name="distance" units={units} {...number} />
+        </View>
+      </View>
+      <HoleField name="notes" hole={hole} multiline style={styles.notes} />
+    </View>
+  );
+}

@@ -1,0 +1,9 @@
+import { discOf, namesDisc, planAt } from '../../domain/plans';
+import { useData } from '../../hooks/useData';
+
+/** The `plan` in a slot, if any, with its `disc` or whether that `isUnavailable`. */
+export function usePlan(slot) {
+  const plan = useData(data => planAt(data, slot));
+  const disc = useData(data => discOf(data, plan));
+  return { plan, disc, isUnavailable: !disc && namesDisc(plan) };
+}

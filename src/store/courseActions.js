@@ -1,0 +1,26 @@
+import * as courses from '../domain/courses';
+import { findById } from '../domain/data';
+import * as plans from '../domain/plans';
+import { t } from '../i18n';
+import { commit } from './store';
+
+export const addCourse = fields => commit(courses.addCourse, fields);
+
+export const editCourse = (id, fields) =>
+  commit(courses.editCourse, { id, fields });
+
+export const deleteCourse = id =>
+  commit(courses.deleteCourse, id, {
+    message: data =>
+      t('courses:deleted', { name: findById(data.courses, id)?.name }),
+  });
+
+export const editHole = (id, fields) =>
+  commit(courses.editHole, { id, fields });
+
+export const planDisc = (slot, discId) =>
+  commit(plans.planDisc, { slot, discId });
+
+export const planNote = (slot, note) => commit(plans.planNote, { slot, note });
+
+export const clearPlan = slot => commit(plans.clearPlan, slot);
