@@ -1,0 +1,90 @@
+import { withCourse } from '../__tests__/support/courses';
+import { playerData } from '../__tests__/support/samples';
+import { expect, test } from './support/test';
+
+async function openHole(player, number) {
+  await player.openTab('Courses');
+  await player.tap(/^Maple Hill/);
+  await player.tap(new RegExp(`^Hole ${number}\\b`));
+}
+
+test('check 7: a plan outlives a reload, and its disc lists the hole', async ({
+  player,
+}) => {
+  await player.launch(withCourse(playerData()));
+  await openHole(player, 4);
+  await player.tap('Choose disc for headwind');
+  await player.tap(/^Blue Driver/);
+  await player.fill({ 'Shot note for headwind': 'low hyzer' });
+  await player.pick('Headwind');
+  await player.tap('Back');
+  await expect(player.control('Hole 4, Blue Driver, low hyzer')).toBeVisible();
+
+  await player.launch();
+  await player.tap(/^Blue Driver/);
+  await player.tap('Hole 4 – headwind, Maple Hill');
+  const card = player.control('Headwind', 'group');
+  await expect(card).toContainText('Blue Driver');
+  await expect(card.getByRole('textbox')).toHaveValue('low hyzer');
+});
+
+test('check 10: a disc and a course are created, edited and deleted offline', async ({
+  context,
+  page,
+  player,
+}) => {
+  await player.launch();
+  await context.setOffline(true);
+
+  await player.tap('Add disc');
+  await player.fill({ Name: 'Roc' });
+  await player.tap('Save');
+  await player.tap(/^Roc/);
+  await player.tap('Edit');
+  await player.fill({ Name: 'Old Roc' });
+  await player.tap('Save');
+  await expect(player.control('Old Roc', 'heading')).toBeVisible();
+  await player.tap('Delete');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Delete' })
+    .click();
+  await expect(page.getByText('Your bag is empty')).toBeVisible();
+
+  await player.openTab('Courses');
+  await player.tap('Add course');
+  await player.fill({ Name: 'Park' });
+  await player.tap('Save');
+  await player.tap('Park, 18 holes · 0 plans');
+  await player.tap('Edit');
+  await player.fill({ Name: 'City Park', Holes: '9' });
+  await player.tap('Save');
+  await player.tap('Delete holes');
+  await expect(player.control('City Park', 'heading')).toBeVisible();
+  await expect(player.control(/^Hole \d/)).toHaveCount(9);
+  await player.tap('Delete course');
+  await player.tap('Delete');
+  await expect(page.getByText('Add a course to plan tee shots')).toBeVisible();
+});
+
+test('text outlives a failed write and a change of hole, and feet stay as typed', async ({
+  page,
+  player,
+}) => {
+  await player.launch(withCourse(playerData({ units: 'ft' })));
+  await openHole(player, 1);
+  await player.breakStorage();
+  await player.fill({ 'Distance (ft)': '300' });
+  await player.tap('Next hole');
+  await expect(page.getByText("Couldn't save. Try again")).toBeVisible();
+  await expect(player.field('Distance (ft)')).toHaveValue('');
+
+  await player.breakStorage(false);
+  await player.tap('Previous hole');
+  await expect(player.field('Distance (ft)')).toHaveValue('300');
+  await player.tap('Back');
+  await expect(player.control('Hole 1, 300 ft')).toBeVisible();
+  await player.launch();
+  await openHole(player, 1);
+  await expect(player.field('Distance (ft)')).toHaveValue('300');
+});
