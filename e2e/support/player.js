@@ -1,5 +1,15 @@
 import { openApp } from './site';
 
+/** Top to bottom: recycled rows are in any order in the document. */
+const namesOf = controls =>
+  controls.evaluateAll(elements =>
+    elements
+      .sort(
+        (a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top,
+      )
+      .map(element => (element.ariaLabel ?? element.textContent).split(',')[0]),
+  );
+
 /** What a player does to a page, by role and name. A string matches a whole name. */
 export function playerOf(page, url) {
   const control = (name, role = 'button') =>
@@ -18,16 +28,11 @@ export function playerOf(page, url) {
         await control(name, 'textbox').fill(text);
     },
     rows,
-    /** Top to bottom: recycled rows are in any order in the document. */
-    rowNames: () =>
-      rows.evaluateAll(elements =>
-        elements
-          .sort(
-            (a, b) =>
-              a.getBoundingClientRect().top - b.getBoundingClientRect().top,
-          )
-          .map(element => element.ariaLabel.split(',')[0]),
-      ),
+    rowNames: () => namesOf(rows),
+    /** The section titles and the discs under them. */
+    outline: () => namesOf(rows.or(page.getByRole('heading', { level: 2 }))),
+    text: words =>
+      page.getByText(words, { exact: true }).filter({ visible: true }),
     /** Makes every storage write fail, or work again. */
     breakStorage: (isBroken = true) =>
       page.evaluate(broken => {

@@ -1,0 +1,170 @@
+import {
+  collectorData,
+  dataWith,
+  mold,
+  playerData,
+} from '../__tests__/support/samples';
+import { fingerOf, mouseOf, pointIn } from './support/gestures';
+import { expect, test } from './support/test';
+
+/** Opens the Bag. The page itself counts each press and key from then on. */
+async function launchCounting(page, player, data) {
+  await player.launch(data);
+  await page.evaluate(() => {
+    window.effort = { taps: 0, letters: 0 };
+    Object.entries({ pointerdown: 'taps', keydown: 'letters' }).forEach(
+      ([event, kind]) =>
+        window.addEventListener(
+          event,
+          () => {
+            window.effort[kind] += 1;
+          },
+          true,
+        ),
+    );
+  });
+  return () => page.evaluate(() => window.effort);
+}
+
+test('a known mold is in the bag after 3 taps and 4 letters', async ({
+  page,
+  player,
+}) => {
+  const effort = await launchCounting(page, player, dataWith());
+  await player.tap('Add disc');
+  await expect(player.field('Mold')).toBeFocused();
+  await page.keyboard.type('dest');
+  await player.tap(/^Destroyer/);
+  await player.tap('Save');
+  await expect.poll(player.outline).toEqual(['Distance drivers', 'Destroyer']);
+  await expect(player.rows).toHaveAccessibleName(
+    /Innova, speed 12, glide 5, turn −1, fade 3/,
+  );
+  expect(await effort()).toEqual({ taps: 3, letters: 4 });
+});
+
+test('wear changes in 2 taps', async ({ page, player }) => {
+  const effort = await launchCounting(page, player, playerData());
+  await player.tap(/^Buzzz/);
+  await expect(player.control('Increase wear')).toBeInViewport({ ratio: 1 });
+  await player.tap('Increase wear');
+  await expect(player.text(/^Wear 5\s+Broken in$/)).toBeVisible();
+  expect(await effort()).toEqual({ taps: 2, letters: 0 });
+  await page.reload();
+  await expect(player.control(/^Buzzz.*wear 5 of 10$/)).toBeVisible();
+});
+
+test('one disc among 300 is found in 2 taps and 3 letters', async ({
+  page,
+  player,
+}) => {
+  const data = collectorData(300);
+  const discs = data.discs.with(21, { ...data.discs[21], name: 'Lucky Ace' });
+  const effort = await launchCounting(page, player, { ...data, discs });
+  await player.openTab('Collection');
+  await player.tap('Search name or mold', 'textbox');
+  await page.keyboard.type('luc');
+  await expect.poll(player.rowNames).toEqual(['Lucky Ace']);
+  expect(await effort()).toEqual({ taps: 2, letters: 3 });
+});
+
+test('retiring 50 discs is taken back in 1 tap', async ({ page, player }) => {
+  const discs = Array.from({ length: 50 }, () =>
+    mold('Aviar', { bag: 'Practice' }),
+  );
+  const effort = await launchCounting(
+    page,
+    player,
+    dataWith({ bags: ['Practice'], discs }),
+  );
+  await player.tap('Select');
+  await player.tap('Select all');
+  await player.tap('Retire');
+  await player.pick('Sold');
+  await player.tap('Retire');
+  await expect(page.getByText('Your bag is empty')).toBeVisible();
+
+  const before = await effort();
+  await player.tap('Undo');
+  await expect(player.text('50 discs')).toBeVisible();
+  expect((await effort()).taps - before.taps).toBe(1);
+  await page.reload();
+  await expect(player.text('50 discs')).toBeVisible();
+});
+
+for (const [hand, handOf] of Object.entries({
+  mouse: mouseOf,
+  finger: fingerOf,
+})) {
+  test.describe(`with a ${hand}`, () => {
+    const isFinger = hand === 'finger';
+    test.use({ hasTouch: isFinger });
+    const press = control => (isFinger ? control.tap() : control.click());
+
+    test('3 discs move to another bag in 5 taps, the long-press included', async ({
+      page,
+      player,
+    }) => {
+      const effort = await launchCounting(page, player, playerData());
+      const { hold } = await handOf(page);
+      await hold(
+        await pointIn(player.control(/^Zone/)),
+        player.control('1 selected', 'heading'),
+      );
+      await press(player.control(/^Buzzz/));
+      await press(player.control(/^Fuse/));
+      await press(player.control('Move'));
+      await press(player.control('Woods', 'radio'));
+      await expect(
+        page.getByText('3 discs moved to Woods, out of Tournament'),
+      ).toBeVisible();
+      expect(await effort()).toEqual({ taps: 5, letters: 0 });
+
+      await player.tap('Tournament, switch bag');
+      await player.pick(/^Woods/);
+      await expect
+        .poll(player.rowNames)
+        .toEqual(['Zone', 'Buzzz', 'Fuse', 'Mako3']);
+    });
+
+    test('a swipe offers the commands of its row, and a swipe back hides them', async ({
+      page,
+      player,
+    }) => {
+      await player.launch(playerData());
+      const { drag } = await handOf(page);
+      const swipe = async (name, right) =>
+        drag(await pointIn(player.control(name), 0.45), { right });
+      await swipe(/^Zone/, -120);
+      await expect(player.control('Retire')).toBeVisible();
+      await swipe(/^Zone/, 120);
+      await expect(player.control('Retire')).toBeHidden();
+
+      await swipe(/^Zone/, -120);
+      await swipe(/^Fuse/, -120);
+      await press(player.control('Move'));
+      await press(player.control('Shelf', 'radio'));
+      await expect(page.getByText(/^Fuse moved .*to the shelf$/)).toBeVisible();
+      await expect(player.control(/^Fuse/)).toBeHidden();
+
+      await press(player.control(/^Buzzz/));
+      await expect(player.control('Buzzz', 'heading')).toBeVisible();
+    });
+
+    if (isFinger) {
+      test('a slanting drag scrolls the list, and neither swipes nor opens a row', async ({
+        page,
+        player,
+      }) => {
+        await player.launch(collectorData(25));
+        const { drag } = await handOf(page);
+        const putters = player.control('Putters', 'heading');
+        await expect(putters).toBeInViewport();
+        await drag({ x: 250, y: 600 }, { right: -40, below: -400 });
+        await expect(putters).not.toBeInViewport();
+        await expect(player.control('Move')).toBeHidden();
+        await expect(player.control('Tournament, switch bag')).toBeVisible();
+      });
+    }
+  });
+}
