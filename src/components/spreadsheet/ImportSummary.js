@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Announcement } from '../../design-system/Announcement';
 import { Card } from '../../design-system/Card';
 import { Heading, Text } from '../../design-system/Text';
 import { STATUSES } from '../../domain/vocabulary';
@@ -8,6 +9,7 @@ import { quote, someOf } from './wording';
 export function ImportSummary({ file, count, summary }) {
   const { t } = useTranslation('spreadsheet');
   const { counts, newBags, leftOut, problem } = summary;
+  const headline = t('summary.count', { count });
   const lines = [
     STATUSES.filter(status => counts[status])
       .map(status => t(`summary.${status}`, { count: counts[status] }))
@@ -25,9 +27,11 @@ export function ImportSummary({ file, count, summary }) {
       <Text variant="caption" tone="muted">
         {quote(file.name)}
       </Text>
-      <Heading level={2} variant="heading" aria-live="polite">
-        {t('summary.count', { count })}
-      </Heading>
+      <Announcement text={headline}>
+        <Heading level={2} variant="heading">
+          {headline}
+        </Heading>
+      </Announcement>
       {lines.length > 0 && <Text tone="muted">{lines.join('\n')}</Text>}
       {file.importedOn && (
         <Text variant="strong" tone="accent">
