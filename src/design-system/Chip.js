@@ -13,7 +13,7 @@ const useStyles = makeStyles(theme => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
-    paddingHorizontal: 12,
+    paddingHorizontal: 9,
     backgroundColor: theme.surface,
     borderColor: theme.line,
     borderWidth: 1,

@@ -3,6 +3,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { space } from './tokens';
 import { Touchable } from './Touchable';
+import { useIsCramped } from './useIsCramped';
 
 const styles = StyleSheet.create({
   row: {
@@ -13,7 +14,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },
+  wrapping: { flexWrap: 'wrap', rowGap: space.xs },
   text: { flex: 1 },
+  wide: { minWidth: '60%' },
   value: { maxWidth: '45%', textAlign: 'right' },
 });
 
@@ -32,18 +35,22 @@ export function Row({
   children,
   ...props
 }) {
+  // With large text, words need the whole line: the rest goes beneath them.
+  const isCramped = useIsCramped(260);
+  const style = [styles.row, isCramped && styles.wrapping];
   const content = (
     <>
-      {icon && <Icon name={icon} tone={iconTone} />}
-      <View style={styles.text}>
+      {icon && !isCramped && <Icon name={icon} tone={iconTone} />}
+      <View style={[styles.text, isCramped && styles.wide]}>
         <Text tone={tone}>{title}</Text>
+        {value && isCramped ? <Text tone="muted">{value}</Text> : null}
         {detail ? (
           <Text variant="caption" tone="muted">
             {detail}
           </Text>
         ) : null}
       </View>
-      {value ? (
+      {value && !isCramped ? (
         <Text tone="muted" style={styles.value}>
           {value}
         </Text>
@@ -52,11 +59,11 @@ export function Row({
       {chevron && <Icon name="chevron-forward" size={18} tone="muted" />}
     </>
   );
-  if (!props.onPress) return <View style={styles.row}>{content}</View>;
+  if (!props.onPress) return <View style={style}>{content}</View>;
   return (
     <Touchable
       label={[title, value, detail].filter(Boolean).join(', ')}
-      style={styles.row}
+      style={style}
       {...props}
     >
       {content}

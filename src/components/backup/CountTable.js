@@ -6,9 +6,15 @@ import { space } from '../../design-system/tokens';
 import { compareCounts } from '../../domain/backup';
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
-  name: { flex: 1 },
-  figure: { flex: 1, textAlign: 'right', ...tabular },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'flex-end',
+    columnGap: space.xs,
+  },
+  name: { flexGrow: 1 },
+  figure: { minWidth: '20%', textAlign: 'right', ...tabular },
 });
 
 function Line({ name, current, incoming, spoken, ...type }) {

@@ -11,6 +11,8 @@ import { StabilityChip } from '../discs/StabilityChip';
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   grid: { flex: 1 },
+  stack: { alignItems: 'center', gap: space.md },
+  wholeGrid: { alignSelf: 'stretch' },
   foot: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -23,10 +25,11 @@ const styles = StyleSheet.create({
 export function FlightCard({ disc }) {
   const { t } = useTranslation('discs');
   const isWorn = disc.wear > 1;
+  const isStacked = useIsCramped(260);
   return (
     <Card padded>
-      <View style={styles.line}>
-        <View style={styles.grid}>
+      <View style={isStacked ? styles.stack : styles.line}>
+        <View style={isStacked ? styles.wholeGrid : styles.grid}>
           <FlightGrid disc={disc} />
         </View>
         <DiscFlight

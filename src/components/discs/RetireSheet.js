@@ -5,6 +5,7 @@ import { Segmented } from '../../design-system/Segmented';
 import { closeSheet, openSheet } from '../../design-system/sheet/sheets';
 import { FieldError, TextField } from '../../design-system/TextField';
 import { space } from '../../design-system/tokens';
+import { useIsCramped } from '../../design-system/useIsCramped';
 import { addDays, isDay, localDay } from '../../domain/dates';
 import { retirementProblems } from '../../domain/discs';
 import { RETIRED_REASONS } from '../../domain/vocabulary';
@@ -12,12 +13,19 @@ import { useForm } from '../../hooks/useForm';
 import { retireDiscs } from '../../store/discActions';
 
 const styles = StyleSheet.create({
-  date: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
+  date: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    gap: space.sm,
+  },
   field: { flex: 1 },
+  wholeLine: { width: '100%' },
 });
 
 function RetireForm({ ids, onDone }) {
   const { t } = useTranslation('discs');
+  const isCramped = useIsCramped(180);
   const today = localDay(new Date());
   const form = useForm({ reason: null, day: today, note: '' }, values =>
     retirementProblems(values, today),
@@ -47,7 +55,7 @@ function RetireForm({ ids, onDone }) {
       />
       <FieldError error={form.errorOf('reason')} />
       <View style={styles.date}>
-        <View style={styles.field}>
+        <View style={isCramped ? styles.wholeLine : styles.field}>
           <TextField
             {...form.field('day')}
             label={t('retire.date')}

@@ -7,6 +7,7 @@ import { Button, ButtonRow, IconButton } from '../../design-system/Button';
 import { Heading } from '../../design-system/Text';
 import { makeStyles } from '../../design-system/theme';
 import { space } from '../../design-system/tokens';
+import { useIsCramped } from '../../design-system/useIsCramped';
 import { notify } from '../../store/store';
 
 const useStyles = makeStyles(theme => ({
@@ -26,12 +27,17 @@ const useStyles = makeStyles(theme => ({
   },
 }));
 
+function PlainButton({ label, onPress }) {
+  return <Button kind="plain" label={label} onPress={onPress} />;
+}
+
 /** Stands in for a tab's header. "Select all" takes the discs `shown` and no others. */
 export function SelectionHeader({ selection, chosen, shown }) {
   const { t } = useTranslation('discs');
   const styles = useStyles();
   const { end } = selection;
   useFocusEffect(useCallback(() => onBackPress(end), [end]));
+  const AllButton = useIsCramped(260) ? IconButton : PlainButton;
   const hasAll =
     shown.length > 0 && selection.among(shown).length === shown.length;
   return (
@@ -45,8 +51,8 @@ export function SelectionHeader({ selection, chosen, shown }) {
       <Heading variant="heading" style={styles.title}>
         {t('select.count', { count: chosen.length })}
       </Heading>
-      <Button
-        kind="plain"
+      <AllButton
+        icon={hasAll ? 'remove-circle-outline' : 'checkmark-done'}
         label={t(hasAll ? 'select.none' : 'select.all')}
         onPress={() => selection.select(hasAll ? [] : shown)}
       />

@@ -18,6 +18,7 @@ import { RowGroup, Section } from '../../design-system/Card';
 import { Page } from '../../design-system/Page';
 import { Screen, Title, TopBar } from '../../design-system/Screen';
 import { Text } from '../../design-system/Text';
+import { useIsCramped } from '../../design-system/useIsCramped';
 import { colorOf } from '../../domain/color';
 import { isRetired } from '../../domain/discs';
 import { twinNumbers } from '../../domain/twins';
@@ -34,7 +35,7 @@ function Identity({ disc }) {
   const model = [disc.manufacturer, disc.mold].filter(Boolean).join(' ');
   return (
     <View style={styles.identity}>
-      <DiscSwatch color={disc.color} size={56} />
+      <DiscSwatch color={disc.color} size={useIsCramped() ? 36 : 56} />
       <View style={styles.names}>
         <Title>{numberedName(disc, twinNumber)}</Title>
         <Text variant="caption" tone="muted">
