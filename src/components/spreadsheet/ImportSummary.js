@@ -6,6 +6,9 @@ import { STATUSES } from '../../domain/vocabulary';
 import { describeProblem, formatDay } from '../../i18n';
 import { quote, someOf } from './wording';
 
+// Keeps a count on the same line as its words.
+const unbroken = text => text.replace(/ /g, '\u00a0');
+
 export function ImportSummary({ file, count, summary }) {
   const { t } = useTranslation('spreadsheet');
   const { counts, newBags, leftOut, problem } = summary;
@@ -13,6 +16,7 @@ export function ImportSummary({ file, count, summary }) {
   const lines = [
     STATUSES.filter(status => counts[status])
       .map(status => t(`summary.${status}`, { count: counts[status] }))
+      .map(unbroken)
       .join(' · '),
     newBags.length > 0 &&
       t('summary.newBags', {

@@ -41,8 +41,8 @@ function renderRemark({ code, rows }) {
       title={title}
       detail={
         rows[0].from
-          ? t('spreadsheet:andMore', {
-              items: describeChange(rows[0]),
+          ? t('spreadsheet:moreRows', {
+              first: describeChange(rows[0]),
               count: rows.length - 1,
             })
           : describeRows(rows.map(({ row }) => row))
