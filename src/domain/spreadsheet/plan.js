@@ -1,6 +1,8 @@
+import { lookUpMold } from '../catalogue/index';
 import { FLIGHT_FIELDS, RETIRED_REASONS } from '../vocabulary';
 import { provenOrder } from './days';
 import { readRow } from './row';
+import { valueOfCell } from './rowReader';
 import { meansNothing, tickOfWord } from './words';
 
 /** What the preview may have to ask. The first answer of each is its default. */
@@ -37,6 +39,15 @@ function surveyColumns({ columns, rows }, meanings) {
     wearIsAmbiguous:
       !/wear/i.test(columns[indexOf.wear]?.heading) ||
       cellsOf('wear').some(cell => /(\/|of) ?10$/i.test(cell)),
+  };
+}
+
+/** `read`, run once for each text: a collection repeats its molds and words. */
+function remembering(read) {
+  const results = new Map();
+  return text => {
+    if (!results.has(text)) results.set(text, read(text));
+    return results.get(text);
   };
 }
 
@@ -77,6 +88,10 @@ export function planImport(table, choices, { owned, today, describeNumbers }) {
     ...surveyColumns(table, choices.meanings),
     today,
     describeNumbers,
+    cellValue: remembering(valueOfCell),
+    moldsOf: remembering(maker =>
+      remembering(title => lookUpMold(title, maker)),
+    ),
   };
   const isOwned = ownedMatcher(owned);
   const discs = [];

@@ -45,7 +45,7 @@ export function readRow(source, context, ask) {
   const row = rowReader(source, context);
   const { quantity, refusal } = readQuantity(row);
   if (refusal) return { refusal };
-  const flight = readFlight(row, context.numbers);
+  const flight = readFlight(row, context);
   const { fields, moved, trueNumbers, unknownMold } = flight;
   if (!fields) return flight;
   if (moved) {

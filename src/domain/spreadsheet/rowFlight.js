@@ -1,4 +1,4 @@
-import { lookUpMaker, lookUpMold } from '../catalogue/index';
+import { lookUpMaker } from '../catalogue/index';
 import { formatNumber, nearestInRange } from '../numbers';
 import { squash } from '../text';
 import { FLIGHT_FIELDS, RANGES } from '../vocabulary';
@@ -49,8 +49,7 @@ function numbersInRow(row) {
   return { numbers };
 }
 
-function listedMold(title, maker, speed) {
-  const found = lookUpMold(title, maker);
+function listedMold(found, speed) {
   if (found.length !== 1) return undefined;
   const gap = Math.abs((speed ?? found[0].speed) - found[0].speed);
   return gap <= SAME_MOLD_SPEED_GAP ? found[0] : undefined;
@@ -69,7 +68,7 @@ function readType(row, listed, speed) {
  * What the disc is and how it flies: `{ fields }`, with `moved` if its numbers
  * lay out of range. Otherwise a `refusal`, or the `unknownMold` that needs numbers.
  */
-export function readFlight(row, givenNumbers) {
+export function readFlight(row, { numbers: givenNumbers, moldsOf }) {
   const title = row.value('mold') || row.text('name');
   if (!title) return { refusal: { code: 'noName' } };
   const { numbers: own, refusal } = numbersInRow(row);
@@ -79,7 +78,9 @@ export function readFlight(row, givenNumbers) {
   const saysAll =
     isComplete(own) && row.text('name') && typeOfWord(row.value('type'));
   const maker = row.value('manufacturer');
-  const listed = saysAll ? undefined : listedMold(title, maker, own.speed);
+  const listed = saysAll
+    ? undefined
+    : listedMold(moldsOf(maker)(title), own.speed);
   const fields = {};
   let numbers = own;
   let given;
@@ -87,7 +88,8 @@ export function readFlight(row, givenNumbers) {
     fields.manufacturer = listed.manufacturer;
     fields.mold = listed.mold;
     if (!row.text('plastic')) fields.plastic = listed.plastic;
-    numbers = { ...(listed.published ?? listed), ...own };
+    const { speed, glide, turn, fade } = listed.published ?? listed;
+    numbers = { speed, glide, turn, fade, ...own };
     if (!isComplete(own))
       row.say('numbersListed', `${listed.manufacturer} ${listed.mold}`);
   } else if (!isComplete(own)) {
