@@ -20,7 +20,9 @@ const useStyles = makeStyles(theme => ({
     paddingBottom: space.xs,
     minHeight: 68,
   },
-  titles: { flex: 1, alignItems: 'flex-start' },
+  stacked: { flexWrap: 'wrap' },
+  fullLine: { width: '100%', alignItems: 'flex-start' },
+  titles: { flex: 1, minWidth: TOUCH, alignItems: 'flex-start' },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -59,10 +61,14 @@ export function Title(props) {
 /** A tab's large title (text, or an element), with icon buttons as `children`. */
 export function TabHeader({ title, subtitle, children }) {
   const styles = useStyles();
+  // Beside three buttons, a narrow title would break in the middle of a word.
+  const isStacked = useIsCramped();
+  const heading = typeof title === 'string' ? <Title>{title}</Title> : title;
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isStacked && styles.stacked]}>
+      {isStacked && <View style={styles.fullLine}>{heading}</View>}
       <View style={styles.titles}>
-        {typeof title === 'string' ? <Title>{title}</Title> : title}
+        {!isStacked && heading}
         {subtitle ? (
           <Text variant="caption" tone="muted">
             {subtitle}

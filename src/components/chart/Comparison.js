@@ -8,6 +8,8 @@ import { closeSheet } from '../../design-system/sheet/sheets';
 import { Text } from '../../design-system/Text';
 import { useTheme } from '../../design-system/theme';
 import { space } from '../../design-system/tokens';
+import { useIsCramped } from '../../design-system/useIsCramped';
+import { haveSameFlight } from '../../domain/chart/overlaps';
 import { lineColor } from '../../domain/chart/paint';
 import { asWorn, finishOf, isMirrored } from '../../domain/flight';
 import { useData } from '../../hooks/useData';
@@ -27,6 +29,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   legend: { flexGrow: 1, flexBasis: 110, maxWidth: 260, gap: space.sm },
+  legendBelow: { flexBasis: '100%' },
   entry: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   name: { flex: 1 },
 });
@@ -34,6 +37,7 @@ const styles = StyleSheet.create({
 function Flights({ discs, isWorn }) {
   const { t } = useTranslation('chart');
   const { surface } = useTheme();
+  const isCramped = useIsCramped(300);
   const mirrored = useData(isMirrored);
   const lines = discs.map((disc, at) => ({
     key: disc.id,
@@ -53,7 +57,10 @@ function Flights({ discs, isWorn }) {
         width={136}
         height={200}
       />
-      <View aria-hidden style={styles.legend}>
+      <View
+        aria-hidden
+        style={[styles.legend, isCramped && styles.legendBelow]}
+      >
         {lines.map(({ key, name, color, dash }) => (
           <View key={key} style={styles.entry}>
             <Svg width={30} height={4}>
@@ -78,7 +85,10 @@ function Flights({ discs, isWorn }) {
 /** Flights in one drawing, as new or as worn: wear is all that sets two of a mold apart. */
 export function Comparison({ discs, showPlace, onOpen }) {
   const { t } = useTranslation('chart');
-  const [isWorn, setWorn] = useState(false);
+  const [isWorn, setWorn] = useState(
+    () =>
+      haveSameFlight(discs) && discs.some(disc => disc.wear !== discs[0].wear),
+  );
   function open(disc) {
     closeSheet();
     onOpen(disc);

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, RowGroup, Section } from '../../design-system/Card';
 import { Row } from '../../design-system/Row';
 import { Text } from '../../design-system/Text';
+import { useIsCramped } from '../../design-system/useIsCramped';
 import { withFillers } from '../../domain/chart/gaps';
 import { useData } from '../../hooks/useData';
 import { moveDiscs } from '../../store/discActions';
@@ -14,12 +15,18 @@ const MOST_OFFERED = 2;
 
 function FillableGap({ gap, bagId }) {
   const { t } = useTranslation('chart');
+  const isCramped = useIsCramped(300);
   const { fillers } = gap;
   const title = t('noSlot', { slot: slotWords(gap) });
   const action = { icon: 'add-circle-outline', label: t('addToBag') };
   const add = disc => moveDiscs([disc.id], bagId);
   return (
-    <Section role="group" aria-label={title} title={title}>
+    <Section
+      role="group"
+      aria-label={title}
+      title={title}
+      aside={isCramped ? undefined : t('onShelf')}
+    >
       <RowGroup>
         {fillers.slice(0, MOST_OFFERED).map(disc => (
           <DiscRow key={disc.id} disc={disc} action={action} onPress={add} />

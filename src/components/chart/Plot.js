@@ -4,7 +4,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../design-system/Card';
 import { Text } from '../../design-system/Text';
 import { useTextScale } from '../../design-system/textScale';
-import { COLUMN, space } from '../../design-system/tokens';
+import { useTheme } from '../../design-system/theme';
+import { COLUMN, radius, space } from '../../design-system/tokens';
 import { Touchable } from '../../design-system/Touchable';
 import { dotBox } from '../../domain/chart/labels';
 import { layOutChart, MOST_NAMED } from '../../domain/chart/layout';
@@ -21,7 +22,12 @@ const styles = StyleSheet.create({
   card: { paddingVertical: EDGE, gap: space.xs },
   placed: { position: 'absolute', textAlign: 'center' },
   words: { pointerEvents: 'none' },
-  target: { position: 'absolute', justifyContent: 'flex-end', borderRadius: 8 },
+  target: {
+    position: 'absolute',
+    justifyContent: 'flex-end',
+    borderRadius: radius.control,
+  },
+  pressed: { borderRadius: radius.control, opacity: 0.45 },
   centered: { textAlign: 'center' },
   count: { fontSize: 11 },
   axis: { paddingHorizontal: space.sm },
@@ -91,6 +97,37 @@ function PlotWords({ chart, size, gutter }) {
   );
 }
 
+/** The button over a dot or a heap. A heap's count is written on it. */
+function Target({ stack: { discs, dots, target }, size, onOpen }) {
+  const { muted } = useTheme();
+  return (
+    <Touchable
+      label={stackSentence(discs)}
+      onPress={() => onOpen(discs)}
+      style={[styles.target, target]}
+    >
+      {({ pressed }) => (
+        <>
+          {pressed && (
+            <View
+              style={[
+                StyleSheet.absoluteFill,
+                styles.pressed,
+                { backgroundColor: muted },
+              ]}
+            />
+          )}
+          {dots && (
+            <PlotText variant="chip" size={size} style={styles.centered}>
+              {discs.length}
+            </PlotText>
+          )}
+        </>
+      )}
+    </Touchable>
+  );
+}
+
 /** Speed against stability. `onOpen` is given the discs of the dot that was tapped. */
 export const Plot = memo(function Plot({ discs, gaps, onOpen }) {
   const { t } = useTranslation('chart');
@@ -131,18 +168,7 @@ export const Plot = memo(function Plot({ discs, gaps, onOpen }) {
         <PlotDrawing chart={chart} />
         <PlotWords chart={chart} size={size} gutter={gutter} />
         {chart.stacks.map(stack => (
-          <Touchable
-            key={stack.key}
-            label={stackSentence(stack.discs)}
-            onPress={() => onOpen(stack.discs)}
-            style={[styles.target, stack.target]}
-          >
-            {isHeaped && (
-              <PlotText variant="chip" size={size} style={styles.centered}>
-                {stack.discs.length}
-              </PlotText>
-            )}
-          </Touchable>
+          <Target key={stack.key} stack={stack} size={size} onOpen={onOpen} />
         ))}
       </View>
       <View aria-hidden style={[styles.bands, isLarge ? styles.axis : inset]}>

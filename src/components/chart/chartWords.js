@@ -1,4 +1,5 @@
 import { extent } from '../../domain/chart/axes';
+import { colorOf } from '../../domain/color';
 import { stabilityOf } from '../../domain/flight';
 import { twinNumbers } from '../../domain/twins';
 import { currentData } from '../../hooks/useData';
@@ -52,7 +53,10 @@ export function stackSentence(discs) {
   if (discs.length > 1) return `${stackTitle(discs)}: ${namesOf(discs)}`;
   return [
     nameOf(disc),
+    colorOf(disc.color).name,
     spokenFlight(disc),
     slotWords({ type: disc.type, stability: stabilityOf(disc) }),
-  ].join(', ');
+  ]
+    .filter(Boolean)
+    .join(', ');
 }

@@ -2,6 +2,7 @@ import { stabilityValue } from '../flight';
 
 /** The least distance between two dots, across or down, in points. */
 export const SPACING = 24;
+export const THUMB = 44;
 const MARGIN = 22;
 
 export const clamp = (value, least, most) =>

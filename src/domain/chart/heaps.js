@@ -1,5 +1,5 @@
 import { stabilityOf, stabilityValue } from '../flight';
-import { extent } from './axes';
+import { bandOf, extent, THUMB } from './axes';
 import { readingOrder } from './stacks';
 
 const ROWS = [
@@ -15,13 +15,28 @@ const HEAP_ROOM = 46;
 const MOST_DOTS = 19;
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 
-// Each class is cut in two at this stability value, which goes to the left half.
-const CUTS = { overstable: 3, stable: 0.5, understable: -1.5 };
-const CLASSES = Object.keys(CUTS);
+/** Each class takes two columns, and a stability value from its `cut` up takes the left one. */
+function columnsFor(width) {
+  const isNarrow = width < 6 * THUMB;
+  const stable = isNarrow ? 1 : 2;
+  const columnWidth = width / (4 + stable);
+  const bands = [
+    ['overstable', 0, 2, 3],
+    ['stable', 2, stable, isNarrow ? -Infinity : 0.5],
+    ['understable', 2 + stable, 2, -1.5],
+  ].map(([stability, column, count, cut]) => ({
+    stability,
+    column,
+    cut,
+    left: column * columnWidth,
+    width: count * columnWidth,
+  }));
+  return { bands, columnWidth };
+}
 
 /** An even sample of `discs`, wound outward like the seeds of a sunflower. */
 function dotsOf({ x, y, discs }, count) {
-  const radius = count > 1 ? 3.8 : 5;
+  const radius = Math.round(90 / count ** 0.3) / 10;
   return Array.from({ length: count }, (_, at) => {
     const reach = count > 1 ? radius * 1.05 * Math.sqrt(at + 0.5) : 0;
     return {
@@ -39,13 +54,13 @@ function dotsOf({ x, y, discs }, count) {
  */
 export function heapChart(discs, { width, fontSize }) {
   const labelHeight = Math.ceil(fontSize * 1.25);
-  const cell = { width: width / 6, height: HEAP_ROOM + labelHeight };
+  const { bands, columnWidth } = columnsFor(width);
+  const cell = { width: columnWidth, height: HEAP_ROOM + labelHeight };
   const cells = new Map();
   for (const disc of discs) {
-    const stability = stabilityOf(disc);
-    const half = Number(stabilityValue(disc) < CUTS[stability]);
+    const { column, cut } = bandOf(bands, stabilityOf(disc));
     const row = Math.max(0, 6 - Math.floor((disc.speed - 1) / 2));
-    const key = row * 6 + CLASSES.indexOf(stability) * 2 + half;
+    const key = row * 6 + column + Number(stabilityValue(disc) < cut);
     if (cells.has(key)) cells.get(key).push(disc);
     else cells.set(key, [disc]);
   }
@@ -72,11 +87,7 @@ export function heapChart(discs, { width, fontSize }) {
     isHeaped: true,
     width,
     height: ROWS.length * cell.height,
-    bands: CLASSES.map((stability, at) => ({
-      stability,
-      left: (at * width) / 3,
-      width: width / 3,
-    })),
+    bands,
     ticks: ROWS.map((speeds, at) => ({
       speeds,
       y: (at + 0.5) * cell.height,

@@ -13,7 +13,7 @@ const ADVANCES = [
 const WIDEST = 1.25;
 // In ems: a whole name first, then ever shorter beginnings of it.
 const LIMITS = [10, 6, 4];
-const CLEARANCE = 4;
+const CLEARANCE = 6;
 const REACH = SPACING / 2;
 
 const emsOf = text =>

@@ -13,6 +13,9 @@ const areAlike = (a, b) =>
 const flightKey = ({ speed, glide, turn, fade }) =>
   2 * (((speed * 32 + turn + 5) * 32 + fade) * 32 + glide);
 
+export const haveSameFlight = discs =>
+  discs.every(disc => flightKey(disc) === flightKey(discs[0]));
+
 /** Discs with the same four numbers together, slowest first. */
 function flightsOf(discs) {
   const flights = new Map();

@@ -1,8 +1,7 @@
 import { stabilityOf, stabilityValue } from '../flight';
-import { bandOf, clamp, SPACING } from './axes';
+import { bandOf, clamp, SPACING, THUMB } from './axes';
 
 export const DOT_RADIUS = 11;
-const THUMB = 44;
 
 const isNear = (a, b) =>
   Math.max(Math.abs(a.x - b.x), Math.abs(a.y - b.y)) < SPACING - 1e-6;
