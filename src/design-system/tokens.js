@@ -7,7 +7,7 @@ export const TOUCH = 44;
 export const COLUMN = 640;
 
 // One family for each weight: Android ignores fontWeight on a bundled font file.
-export const fonts = {
+const fonts = {
   regular: 'Inter-Regular',
   semibold: 'Inter-SemiBold',
   bold: 'Inter-Bold',

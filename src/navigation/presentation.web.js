@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 // The stack would hide a covered screen with display: none, which costs it its layout.
 export const AS_PUSHED = { presentation: 'transparentModal' };
-export const AS_MODAL = AS_PUSHED;
+export const AS_MODAL = { ...AS_PUSHED };
 
 const styles = StyleSheet.create({
   shown: { flex: 1 },

@@ -14,11 +14,12 @@ function fillPart(records, from, stopAt) {
   let length = 1;
   for (let at = from; at < records.length; at += 1) {
     const text = JSON.stringify(records[at]);
-    if (
-      at > from &&
-      (records[at] === stopAt || length + text.length >= MAX_PART_LENGTH)
-    )
+    if (at > from && records[at] === stopAt) break;
+    if (at > from && length + text.length >= MAX_PART_LENGTH) {
+      // Room to grow, so that a longer note does not spill into every later part.
+      texts.length = Math.ceil(texts.length * 0.8);
       break;
+    }
     // Lengths are counted after trimming, so a file can pad a valid record past any size.
     if (text.length > MAX_PART_LENGTH && byteLength(text) > MAX_PART_BYTES)
       throw new Problem('recordTooLarge');

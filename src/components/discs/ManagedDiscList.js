@@ -17,6 +17,11 @@ export function ManagedDiscList({ selection, ...props }) {
         touch.current = { id: disc.id };
         return false;
       },
+      // Comes first for each touch, which may be on no row at all.
+      forgetTouch() {
+        touch.current = {};
+        return false;
+      },
       close: () => setSwipedId(null),
     }),
     [],
@@ -50,7 +55,7 @@ export function ManagedDiscList({ selection, ...props }) {
   );
 
   return (
-    <SwipeArea onSwipe={onSwipe}>
+    <SwipeArea onSwipe={onSwipe} onTouch={swipe.forgetTouch}>
       <DiscList
         selectedIds={ids}
         swipe={isActive ? undefined : swipe}

@@ -10,7 +10,7 @@ const DISTANCE = 20;
 const styles = StyleSheet.create({ fill: { flex: 1 } });
 
 /** One gesture for a whole list, which costs far less than one in each row. */
-export function SwipeArea({ onSwipe, children }) {
+export function SwipeArea({ onSwipe, onTouch, children }) {
   const startX = useRef(0);
   const pan = usePanGesture({
     activeOffsetX: [-DISTANCE, DISTANCE],
@@ -25,7 +25,11 @@ export function SwipeArea({ onSwipe, children }) {
   return (
     <GestureHandlerRootView style={styles.fill}>
       <GestureDetector gesture={pan} touchAction="pan-y" userSelect="auto">
-        <View collapsable={false} style={styles.fill}>
+        <View
+          collapsable={false}
+          onStartShouldSetResponderCapture={onTouch}
+          style={styles.fill}
+        >
           {children}
         </View>
       </GestureDetector>

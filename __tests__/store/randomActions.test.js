@@ -1,0 +1,147 @@
+import { ACTIVE_BAG } from '../../src/domain/bags';
+import { RETIRED_REASONS, WINDS } from '../../src/domain/vocabulary';
+import * as bags from '../../src/store/bagActions';
+import * as courses from '../../src/store/courseActions';
+import * as discs from '../../src/store/discActions';
+import { changeSettings } from '../../src/store/settingsActions';
+import { openStore, useStore } from '../../src/store/store';
+import { mold, seededRandom } from '../support/samples';
+import { storageWith, storedData } from '../support/store';
+
+const STEPS = 500;
+const dataNow = () => useStore.getState().data;
+const idsOf = records => records.map(record => record.id);
+
+/** The spec's invariants, written apart from the app's own checks. Gives those that fail. */
+function brokenInvariants(data) {
+  const has = (collection, id) => idsOf(data[collection]).includes(id);
+  const isUnique = values => new Set(values).size === values.length;
+  const numbersOf = course =>
+    data.holes
+      .filter(hole => hole.courseId === course.id)
+      .map(hole => hole.number)
+      .sort((a, b) => a - b);
+  return Object.entries({
+    'ids are unique': isUnique(
+      idsOf([
+        ...data.discs,
+        ...data.bags,
+        ...data.courses,
+        ...data.holes,
+        ...data.plans,
+      ]),
+    ),
+    'one bag is active': data.bags.length
+      ? has('bags', data.settings.activeBagId)
+      : data.settings.activeBagId === null,
+    'just bagged discs have a bag': data.discs.every(disc =>
+      disc.status === 'bag' ? has('bags', disc.bagId) : disc.bagId === null,
+    ),
+    'just retired discs have a reason and a day': data.discs.every(disc =>
+      [disc.retiredReason, disc.retiredAt].every(
+        value => (value !== null) === (disc.status === 'retired'),
+      ),
+    ),
+    'holes run from 1 to the count': data.courses.every(
+      course =>
+        String(numbersOf(course)) ===
+        String(Array.from({ length: course.holeCount }, (_, at) => at + 1)),
+    ),
+    'no hole is an orphan': data.holes.every(hole =>
+      has('courses', hole.courseId),
+    ),
+    'no plan is an orphan': data.plans.every(
+      plan =>
+        has('holes', plan.holeId) &&
+        (plan.discId === null || has('discs', plan.discId)),
+    ),
+    'a wind has one plan': isUnique(
+      data.plans.map(plan => plan.holeId + plan.wind),
+    ),
+  })
+    .filter(([, holds]) => !holds)
+    .map(([name]) => name);
+}
+
+function actionsOf(random, undos) {
+  const pick = list => list[Math.floor(random() * list.length)];
+  const upTo = most => 1 + Math.floor(random() * most);
+  const idIn = collection => pick(idsOf(dataNow()[collection])) ?? 'gone';
+  const someDiscs = () => [...new Set([idIn('discs'), idIn('discs')])];
+  const place = () => pick([null, ACTIVE_BAG, idIn('bags')]);
+  const slot = () => ({ holeId: idIn('holes'), wind: pick(WINDS) });
+  const addDisc = () =>
+    discs.addDisc(mold(pick(['Zone', 'Wraith']), { bagId: place() }));
+  const planDisc = () =>
+    courses.planDisc(slot(), pick([idIn('discs'), idIn('discs'), null]));
+  return {
+    addDisc,
+    addAnotherDisc: addDisc,
+    addYetAnotherDisc: addDisc,
+    editDisc: () =>
+      discs.editDisc(idIn('discs'), {
+        weightG: 170 + upTo(2),
+        speed: upTo(16),
+        bagId: place(),
+      }),
+    stepWear: () => discs.stepWear(idIn('discs'), pick([-1, 1])),
+    move: () => discs.moveDiscs(someDiscs(), place()),
+    retire: () =>
+      discs.retireDiscs(someDiscs(), { reason: pick(RETIRED_REASONS) }),
+    restore: () => discs.restoreDiscs(someDiscs()),
+    deleteDisc: () => discs.deleteDiscs([idIn('discs')]),
+    addBag: () => bags.addBag(`Bag ${upTo(9)}`),
+    renameBag: () => bags.renameBag(idIn('bags'), `Bag ${upTo(9)}`),
+    activateBag: () => bags.activateBag(idIn('bags')),
+    deleteBag: () => bags.deleteBag(idIn('bags')),
+    undoLatest: () => undos.pop()?.(),
+    undoEarlier: () => pick(undos)?.(),
+    units: () => changeSettings({ units: pick(['m', 'ft']) }),
+    addCourse: () => courses.addCourse({ name: 'Park', holeCount: upTo(4) }),
+    editCourse: () =>
+      courses.editCourse(idIn('courses'), { holeCount: upTo(4) }),
+    deleteCourse: () => random() < 0.6 && courses.deleteCourse(idIn('courses')),
+    editHole: () => courses.editHole(idIn('holes'), { par: upTo(5) }),
+    planDisc,
+    planAnotherDisc: planDisc,
+    planNote: () => courses.planNote(slot(), pick(['', 'Lay up'])),
+    clearPlan: () => courses.clearPlan(slot()),
+  };
+}
+
+test.each([1, 2, 3, 4, 5, 6])(
+  `${STEPS} random actions with failing writes keep the data whole, seed %i`,
+  async seed => {
+    const [random, storage, undos] = [seededRandom(seed), storageWith(), []];
+    const actions = Object.entries(actionsOf(random, undos));
+    const saved = new Set();
+    await openStore(storage);
+
+    for (let step = 0; step < STEPS; step += 1) {
+      const [name, act] = actions[Math.floor(random() * actions.length)];
+      const before = dataNow();
+      storage.failWrites = random() < 0.15;
+      const isSaved = await act();
+      const { notice } = useStore.getState();
+      if (isSaved) saved.add(name);
+      if (isSaved && notice?.undo && !undos.includes(notice.undo))
+        undos.push(notice.undo);
+
+      expect({
+        step,
+        name,
+        savedDespiteFailure: Boolean(isSaved && storage.failWrites),
+        changedWithoutSaving: !isSaved && dataNow() !== before,
+        broken: brokenInvariants(dataNow()),
+      }).toEqual({
+        step,
+        name,
+        savedDespiteFailure: false,
+        changedWithoutSaving: false,
+        broken: [],
+      });
+      expect(await storedData(storage)).toEqual(dataNow());
+    }
+    expect([...saved].sort()).toEqual(actions.map(([name]) => name).sort());
+  },
+);

@@ -1,0 +1,31 @@
+import { transformSync } from '@babel/core';
+
+export default {
+  entry: [
+    'web/main.js',
+    'src/**/*.web.js',
+    'scripts/*.mjs',
+    'scripts/check-native/*.mjs',
+    'bench/*.mjs',
+    '__tests__/**/*.test.js',
+    'e2e/*.spec.js',
+  ],
+  project: ['**/*.{js,mjs}'],
+  // Its parser does not take JSX in a .js file.
+  compilers: {
+    js: text =>
+      transformSync(text, {
+        configFile: false,
+        plugins: ['@babel/plugin-transform-react-jsx'],
+      }).code,
+  },
+  ignoreDependencies: [
+    // Named in strings: by the web build, and by the react-native command.
+    '@babel/plugin-transform-react-jsx',
+    'react-native-web',
+    'react-dom',
+    '@react-native/community-cli-plugin',
+    // Taken for Node's module of the same name.
+    'buffer',
+  ],
+};
