@@ -1,8 +1,15 @@
+import { memo } from 'react';
 import { NumberField } from '../design-system/NumberField';
 import { formatNumber, nearestInRange, nearestTyped } from '../domain/numbers';
 
 /** A NumberField over a form's typed text. While that is empty, steps start `from` a value. */
-export function NumberEntry({ value, range, from, onChangeText, ...props }) {
+export const NumberEntry = memo(function NumberEntry({
+  value,
+  range,
+  from,
+  onChangeText,
+  ...props
+}) {
   return (
     <NumberField
       range={range}
@@ -15,4 +22,4 @@ export function NumberEntry({ value, range, from, onChangeText, ...props }) {
       {...props}
     />
   );
-}
+});

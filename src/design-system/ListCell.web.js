@@ -1,15 +1,21 @@
-import { useEffect } from 'react';
+import { useLayoutEffect } from 'react';
 import { View } from 'react-native';
 
 /** The list needs only a cell's size. The usual onLayout also walks every ancestor for its place. */
 export function ListCell({ ref, onLayout, style, children }) {
-  useEffect(() => {
-    const observer = new ResizeObserver(([{ contentRect }]) => {
-      if (contentRect.height)
-        setTimeout(onLayout, 0, { nativeEvent: { layout: contentRect } });
+  useLayoutEffect(() => {
+    let timer;
+    const observer = new ResizeObserver(([{ contentRect: layout }]) => {
+      clearTimeout(timer);
+      if (layout.height)
+        timer = setTimeout(onLayout, 0, { nativeEvent: { layout } });
     });
     observer.observe(ref.current);
-    return () => observer.disconnect();
+    return () => {
+      observer.disconnect();
+      // The list throws on news of a row that it no longer has.
+      clearTimeout(timer);
+    };
   }, [ref, onLayout]);
   return (
     <View ref={ref} style={style}>

@@ -15,6 +15,7 @@ export function useForm(initial, problemsOf) {
   });
   const [wasTried, setWasTried] = useState(false);
   const inputs = useRef({});
+  const handlers = useRef({});
   const savedAt = useRef(0);
   const problems = wasTried ? problemsOf(values) : {};
 
@@ -46,14 +47,19 @@ export function useForm(initial, problemsOf) {
     submit,
     isChanged: Object.keys(values).some(name => values[name] !== clean[name]),
     reset: next => setState({ values: next, clean: next }),
-    /** The props of a text field. */
-    field: name => ({
-      ref: input => {
-        inputs.current[name] = input;
-      },
-      value: values[name],
-      error: errorOf(name),
-      onChangeText: text => set({ [name]: text }),
-    }),
+    /** The props of a text field. Its handlers are stable, so that other fields can skip a keystroke. */
+    field(name) {
+      handlers.current[name] ??= {
+        ref: input => {
+          inputs.current[name] = input;
+        },
+        onChangeText: text => set({ [name]: text }),
+      };
+      return {
+        ...handlers.current[name],
+        value: values[name],
+        error: errorOf(name),
+      };
+    },
   };
 }

@@ -36,7 +36,7 @@ export async function readData(get) {
   const counts = values.parts == null ? {} : parse('parts');
   const keys = COLLECTIONS.map(collection => {
     const count = counts?.[collection] ?? 1;
-    if (!Number.isInteger(count) || count < 1 || count > 1000)
+    if (!Number.isInteger(count) || count < 1 || count > 10000)
       throw new Problem('damagedKey', { key: 'parts' });
     return keysOf(collection, count);
   });

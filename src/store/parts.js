@@ -4,18 +4,20 @@ import { byteLength } from '../domain/text';
 // Android cannot read a stored value over about 2 MB, so a long collection continues
 // under numbered keys. Each part is a JSON array of whole records.
 const MAX_PART_LENGTH = 500000;
+// Once split, parts are small, so that a save costs the same in any collection.
+const SPLIT_PART_LENGTH = 60000;
 const MAX_PART_BYTES = 3 * MAX_PART_LENGTH;
 
 export const partKey = (collection, at) =>
   at ? `${collection}.${at}` : collection;
 
-function fillPart(records, from, stopAt) {
+function fillPart(records, from, limit, stopAt) {
   const texts = [];
   let length = 1;
   for (let at = from; at < records.length; at += 1) {
     const text = JSON.stringify(records[at]);
     if (at > from && records[at] === stopAt) break;
-    if (at > from && length + text.length >= MAX_PART_LENGTH) {
+    if (at > from && length + text.length >= limit) {
       // Room to grow, so that a longer note does not spill into every later part.
       texts.length = Math.ceil(texts.length * 0.8);
       break;
@@ -32,23 +34,33 @@ function fillPart(records, from, stopAt) {
   };
 }
 
+const startsWith = (records, from, part) =>
+  part.records.every((record, at) => record === records[from + at]);
+
 /**
  * Splits `records` into parts of `{ records, text }`. A stored part whose records
  * are unchanged comes back as it is, so that one edit rewrites one part.
  */
 export function splitIntoParts(records, stored = []) {
+  if (stored.length < 2) {
+    const [old] = stored;
+    const isSame =
+      old?.records.length === records.length && startsWith(records, 0, old);
+    const whole = isSame ? old : fillPart(records, 0, MAX_PART_LENGTH);
+    if (whole.records.length === records.length) return [whole];
+  }
+
   const parts = [];
   let from = 0;
   do {
-    const start = from;
     const [old, following] = stored.slice(parts.length);
-    const unchanged =
-      old?.records.every((record, at) => record === records[start + at]) &&
-      (old.records.length > 0 || records.length === 0) &&
-      (following || start + old.records.length === records.length);
-    const part = unchanged
+    const isSame =
+      old?.records.length > 0 &&
+      startsWith(records, from, old) &&
+      (following || from + old.records.length === records.length);
+    const part = isSame
       ? old
-      : fillPart(records, start, following?.records[0]);
+      : fillPart(records, from, SPLIT_PART_LENGTH, following?.records[0]);
     parts.push(part);
     from += part.records.length;
   } while (from < records.length);

@@ -55,14 +55,16 @@ function PlannedDisc({ slot, disc, isUnavailable }) {
       />
     );
   }
-  const key = isUnavailable ? 'plan.unavailable' : 'plan.choose';
+  const [title, label] = isUnavailable
+    ? ['plan.unavailable', 'plan.unavailableFor']
+    : ['plan.choose', 'plan.chooseFor'];
   return (
     <Row
       chevron
       icon={isUnavailable ? 'alert-circle-outline' : 'add-circle-outline'}
       tone={isUnavailable ? 'muted' : 'accent'}
-      title={t(key)}
-      label={t(`${key}For`, { wind: windWord(slot.wind) })}
+      title={t(title)}
+      label={t(label, { wind: windWord(slot.wind) })}
       onPress={choose}
     />
   );
