@@ -8,7 +8,7 @@ export const AS_MODAL = { ...AS_PUSHED };
 
 const styles = StyleSheet.create({
   shown: { flex: 1 },
-  covered: { flex: 1, contentVisibility: 'hidden' },
+  covered: { flex: 1, visibility: 'hidden' },
 });
 
 /** Out of the keyboard's reach while covered; focus comes back to where it was. */
