@@ -13,7 +13,7 @@ import { haveSameFlight } from '../../domain/chart/overlaps';
 import { lineColor } from '../../domain/chart/paint';
 import { asWorn, finishOf, isMirrored } from '../../domain/flight';
 import { useData } from '../../hooks/useData';
-import { DiscRow } from '../discs/DiscRow';
+import { DiscLine } from '../discs/DiscLine';
 import { FlightDrawing } from '../discs/FlightDrawing';
 import { nameOf } from './chartWords';
 import { Paged } from './Paged';
@@ -112,7 +112,7 @@ export function Comparison({ discs, showPlace, onOpen }) {
             <Flights discs={page} isWorn={isWorn} />
             <RowGroup>
               {page.map(disc => (
-                <DiscRow
+                <DiscLine
                   key={disc.id}
                   disc={disc}
                   showPlace={showPlace}

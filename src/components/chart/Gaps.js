@@ -7,7 +7,7 @@ import { useIsCramped } from '../../design-system/useIsCramped';
 import { withFillers } from '../../domain/chart/gaps';
 import { useData } from '../../hooks/useData';
 import { moveDiscs } from '../../store/discActions';
-import { DiscRow } from '../discs/DiscRow';
+import { DiscLine } from '../discs/DiscLine';
 import { slotWords } from './chartWords';
 import { offerDiscs } from './discsSheet';
 
@@ -29,7 +29,7 @@ function FillableGap({ gap, bagId }) {
     >
       <RowGroup>
         {fillers.slice(0, MOST_OFFERED).map(disc => (
-          <DiscRow key={disc.id} disc={disc} action={action} onPress={add} />
+          <DiscLine key={disc.id} disc={disc} action={action} onPress={add} />
         ))}
         {fillers.length > MOST_OFFERED && (
           <Row

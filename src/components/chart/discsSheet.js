@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { RowGroup } from '../../design-system/Card';
 import { closeSheet, openSheet } from '../../design-system/sheet/sheets';
 import { searchDiscs } from '../../domain/discLists';
-import { DiscRow } from '../discs/DiscRow';
+import { DiscLine } from '../discs/DiscLine';
 import { DiscSearch, NoMatches } from '../discs/DiscSearch';
 import { Paged } from './Paged';
 
@@ -21,7 +21,7 @@ function PagedDiscs({ discs, ...rowProps }) {
           {page => (
             <RowGroup>
               {page.map(disc => (
-                <DiscRow key={disc.id} disc={disc} {...rowProps} />
+                <DiscLine key={disc.id} disc={disc} {...rowProps} />
               ))}
             </RowGroup>
           )}

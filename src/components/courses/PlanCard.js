@@ -15,7 +15,7 @@ import { fieldProblems, planSchema } from '../../domain/schema';
 import { useAutosave } from '../../hooks/useAutosave';
 import { clearPlan, planNote } from '../../store/courseActions';
 import { dropDraft } from '../../store/drafts';
-import { DiscRow } from '../discs/DiscRow';
+import { DiscLine } from '../discs/DiscLine';
 import { windWord } from './courseWords';
 import { usePlan } from './usePlan';
 
@@ -47,7 +47,7 @@ function PlannedDisc({ slot, disc, isUnavailable }) {
   const choose = () => navigation.navigate('PlanDisc', slot);
   if (disc) {
     return (
-      <DiscRow
+      <DiscLine
         showPlace
         disc={disc}
         accessibilityHint={t('plan.changeHint')}

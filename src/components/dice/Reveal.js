@@ -4,7 +4,7 @@ import { Announcement } from '../../design-system/Announcement';
 import { Card } from '../../design-system/Card';
 import { Text } from '../../design-system/Text';
 import { t } from '../../i18n';
-import { DiscRow } from '../discs/DiscRow';
+import { DiscLine } from '../discs/DiscLine';
 
 const ROW_HEIGHT = 68;
 
@@ -31,7 +31,7 @@ export function Reveal({ disc, name, hint, onOpen }) {
       <Announcement text={disc && t('dice:chosen', { name })}>
         {disc && (
           <Card>
-            <DiscRow disc={disc} onPress={onOpen} />
+            <DiscLine disc={disc} onPress={onOpen} />
           </Card>
         )}
       </Announcement>

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { CardSlice, SectionTitle } from '../../design-system/Card';
 import { List } from '../../design-system/List';
 import { commandsFor } from './discCommands';
-import { DiscRow } from './DiscRow';
+import { DiscLine } from './DiscLine';
 
 const styles = StyleSheet.create({
   title: { paddingTop: 14, paddingBottom: 6 },
@@ -42,7 +42,7 @@ const Cell = memo(function Cell({
       isLast={isLast}
       onStartShouldSetResponderCapture={swipe && (() => swipe.noteTouch(disc))}
     >
-      <DiscRow
+      <DiscLine
         disc={disc}
         accessibilityActions={commands?.map(({ name, label }) => ({
           name,

@@ -43,7 +43,7 @@ const useStyles = makeStyles(theme => ({
  * are being chosen. An `action` of `{ icon, label }` says what a tap does, if it
  * does not open the disc. The handlers are given the disc.
  */
-export const DiscRow = memo(function DiscRow({
+export const DiscLine = memo(function DiscLine({
   disc,
   showPlace,
   selected,
