@@ -1,21 +1,28 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Announcement } from '../../design-system/Announcement';
 import { IconButton } from '../../design-system/Button';
 import { tabular, Text } from '../../design-system/Text';
 
 const styles = StyleSheet.create({
   pager: { flexDirection: 'row', alignItems: 'center' },
-  range: { flex: 1, textAlign: 'center', ...tabular },
+  middle: { flex: 1 },
+  range: { textAlign: 'center', ...tabular },
 });
 
 /** Gives `children` the `items` a page at a time. The pages go round, so the last is one tap away. */
 export function Paged({ items, size, children }) {
   const { t } = useTranslation('chart');
-  const [wanted, setWanted] = useState(0);
+  const [wanted, setWanted] = useState();
   const pages = Math.max(1, Math.ceil(items.length / size));
-  const page = Math.min(wanted, pages - 1);
+  const page = Math.min(wanted ?? 0, pages - 1);
   const shown = items.slice(page * size, (page + 1) * size);
+  const range = t('range', {
+    from: page * size + 1,
+    to: page * size + shown.length,
+    total: items.length,
+  });
   const turn = by => setWanted((page + by + pages) % pages);
   return (
     <>
@@ -28,13 +35,14 @@ export function Paged({ items, size, children }) {
             icon="chevron-back"
             onPress={() => turn(-1)}
           />
-          <Text aria-live="polite" tone="muted" style={styles.range}>
-            {t('range', {
-              from: page * size + 1,
-              to: page * size + shown.length,
-              total: items.length,
-            })}
-          </Text>
+          <Announcement
+            text={wanted !== undefined && range}
+            style={styles.middle}
+          >
+            <Text tone="muted" style={styles.range}>
+              {range}
+            </Text>
+          </Announcement>
           <IconButton
             filled
             label={t('next')}
