@@ -59,6 +59,10 @@ module.exports = {
       'ForInStatement',
       'LabeledStatement',
       'WithStatement',
+      {
+        selector: 'ArrayExpression > CallExpression[callee.name="useRef"]',
+        message: 'The React Compiler would skip this call on later renders.',
+      },
     ],
     'import/no-unresolved': [
       'error',
@@ -113,6 +117,7 @@ module.exports = {
         'e2e/**',
         'bench/**',
         'scripts/**',
+        'web/**',
         '*.config.*',
         'jest.setup.js',
       ],

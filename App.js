@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { KeyboardAvoidingView, StatusBar, View } from 'react-native';
 import {
@@ -5,6 +6,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { Notices } from './src/components/app/Notices';
+import { RoomProvider } from './src/design-system/room';
 import { SheetHost } from './src/design-system/sheet/SheetHost';
 import { makeStyles, ThemeProvider, useTheme } from './src/design-system/theme';
 import { useSetting } from './src/hooks/useData';
@@ -12,6 +14,7 @@ import { useWatchSync } from './src/hooks/useWatchSync';
 // Metro loads a named import on first use, which is too late for `useTranslation`.
 import './src/i18n';
 import { Navigation } from './src/navigation/Navigation';
+import { TABS } from './src/navigation/routes';
 import { CrashScreen } from './src/screens/recovery/CrashScreen';
 import { useStore } from './src/store/store';
 
@@ -51,10 +54,16 @@ function Frame() {
 
 export function App() {
   useWatchSync();
+  // The Bag's code loads while storage is still reading.
+  useEffect(() => {
+    TABS.Bag.load();
+  }, []);
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <ThemeProvider name={useSetting('theme')}>
-        <Frame />
+        <RoomProvider>
+          <Frame />
+        </RoomProvider>
       </ThemeProvider>
     </SafeAreaProvider>
   );

@@ -3,4 +3,7 @@ import { name } from '../app.json';
 import '../index';
 import './doubleTaps';
 
+// Loaded before any text is laid out, which spares a layout in a fallback font.
+document.fonts.forEach(font => font.load());
+
 AppRegistry.runApplication(name, { rootTag: document.getElementById('root') });

@@ -7,7 +7,7 @@ import {
   restoreDiscs,
   retireDiscs,
 } from '../../src/domain/discs';
-import { areTwins, twinNumbers } from '../../src/domain/twins';
+import { areTwins, twinNumberOf } from '../../src/domain/twins';
 import { afterSteps } from '../support/changes';
 import { forAll } from '../support/properties';
 import { dataWith, mold } from '../support/samples';
@@ -20,7 +20,13 @@ const data = dataWith({
 const [light, first, second] = data.discs.map(disc => disc.id);
 
 const numbersOf = ({ discs }) =>
-  discs.map(disc => twinNumbers(discs).get(disc.id) ?? null);
+  discs.map(disc => twinNumberOf(discs, disc) ?? null);
+const numbersById = ({ discs }) =>
+  new Map(
+    discs
+      .map(disc => [disc.id, twinNumberOf(discs, disc)])
+      .filter(([, number]) => number),
+  );
 const numbersAfter = (...steps) => numbersOf(afterSteps(data, ...steps));
 
 test('only discs that look the same are numbered, in order of entry', () => {
@@ -97,7 +103,7 @@ test('through any changes, twins differ in number and none is renumbered', () =>
         before,
         change(before.discs[at % before.discs.length].id, weightG),
       );
-      const [was, is] = [twinNumbers(before.discs), twinNumbers(after.discs)];
+      const [was, is] = [numbersById(before), numbersById(after)];
       const labels = after.discs.map(
         disc => `${disc.weightG} #${is.get(disc.id)}`,
       );

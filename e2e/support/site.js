@@ -8,6 +8,7 @@ import { writeData } from '../../src/store/layout';
 
 const FOLDER = '/some/folder/';
 const TYPES = {
+  '.css': 'text/css',
   '.html': 'text/html',
   '.js': 'text/javascript',
   '.svg': 'image/svg+xml',

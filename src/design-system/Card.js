@@ -28,14 +28,15 @@ const useStyles = makeStyles(theme => ({
     borderColor: theme.line,
     borderWidth: 1,
     borderTopWidth: 0,
-    overflow: 'hidden',
   },
   first: {
+    overflow: 'hidden',
     borderTopWidth: 1,
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
   },
   last: {
+    overflow: 'hidden',
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,
   },

@@ -36,7 +36,8 @@ const useStyles = makeStyles(theme => ({
 
 /** The bare box that every field types into. */
 export function Input({ label, invalid, style, onFocus, onBlur, ...props }) {
-  const [styles, theme] = [useStyles(), useTheme()];
+  const styles = useStyles();
+  const theme = useTheme();
   const [focused, setFocused] = useState(false);
   const revealFocused = useContext(RevealContext);
   return (

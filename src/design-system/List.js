@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { ListCell } from './ListCell';
 import { space } from './tokens';
@@ -13,12 +14,15 @@ const NO_ANCHOR = { disabled: true };
 const DRAW_AHEAD = 100;
 // The default lays out the first screenful two rows at a time.
 const FIRST_DRAW = { initialDrawBatchSize: 12 };
+// The list estimates a place for every row, which can wait until the first are drawn.
+const FIRST_ROWS = 30;
 
 /** A screen's scrolling body for any number of rows. `header`, `footer` and `empty` are elements. */
 export function List({ items, header, footer, empty, ...props }) {
+  const isWhole = useDeferredValue(true, items.length <= FIRST_ROWS);
   return (
     <FlashList
-      data={items}
+      data={isWhole ? items : items.slice(0, FIRST_ROWS)}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       ListEmptyComponent={empty}

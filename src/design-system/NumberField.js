@@ -1,14 +1,14 @@
 import Slider from '@react-native-community/slider';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
+import { t } from '../i18n';
 import { IconButton } from './Button';
 import { Input } from './Input';
+import { useIsCramped } from './room';
 import { tabular, Text } from './Text';
 import { FieldError } from './TextField';
 import { useTextScale } from './textScale';
 import { useTheme } from './theme';
 import { space, TOUCH } from './tokens';
-import { useIsCramped } from './useIsCramped';
 
 const styles = StyleSheet.create({
   field: { gap: space.xs },
@@ -49,7 +49,6 @@ export function NumberField({
   onChangeValue,
   ...props
 }) {
-  const { t } = useTranslation();
   const theme = useTheme();
   const isCramped = useIsCramped();
   const width = 54 * Math.min(1.6, useTextScale());

@@ -20,7 +20,8 @@ export const RevealContext = createContext(null);
 
 /** A screen's scrolling body. It keeps the focused field in view as the keyboard takes room. */
 export function Page({ children }) {
-  const [scroller, content] = [useRef(null), useRef(null)];
+  const scroller = useRef(null);
+  const content = useRef(null);
   const view = useRef({ top: 0, height: 0 });
 
   const revealFocused = useCallback(() => {
@@ -36,7 +37,7 @@ export function Page({ children }) {
       // The field is elsewhere, such as in a sheet.
       () => {},
     );
-  }, [content, scroller]);
+  }, []);
 
   return (
     <ScrollView

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
+import { useIsCramped } from './room';
 import { Text } from './Text';
 import { space } from './tokens';
 import { Touchable } from './Touchable';
-import { useIsCramped } from './useIsCramped';
 
 const styles = StyleSheet.create({
   row: {

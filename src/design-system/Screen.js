@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '../i18n';
 import { Button, IconButton } from './Button';
+import { useIsCramped } from './room';
 import { Heading, Text } from './Text';
 import { makeStyles } from './theme';
 import { COLUMN, space, TOUCH } from './tokens';
-import { useIsCramped } from './useIsCramped';
 
 const useStyles = makeStyles(theme => ({
   screen: { flex: 1, alignItems: 'center', backgroundColor: theme.background },
@@ -82,7 +82,6 @@ export function TabHeader({ title, subtitle, children }) {
 
 /** The top of a pushed screen, or with `cancel` of a modal one. `children` go at its end. */
 export function TopBar({ title, cancel, onBack, children }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const isCramped = useIsCramped(260);

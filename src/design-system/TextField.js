@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Announcement } from './Announcement';
 import { Input } from './Input';
@@ -21,7 +22,12 @@ export function FieldError({ error }) {
 }
 
 /** A labelled field with its error beneath it. Other props go to the input. */
-export function TextField({ label, error, children, ...props }) {
+export const TextField = memo(function TextField({
+  label,
+  error,
+  children,
+  ...props
+}) {
   return (
     <View style={styles.field}>
       <Text aria-hidden variant="label" tone="muted" style={styles.inset}>
@@ -32,4 +38,4 @@ export function TextField({ label, error, children, ...props }) {
       {children}
     </View>
   );
-}
+});

@@ -1,7 +1,7 @@
 import { Platform, Pressable, StyleSheet } from 'react-native';
+import { withPressedLook } from './pressedLook';
 
 const styles = StyleSheet.create({
-  pressed: { opacity: 0.55 },
   disabled: { opacity: 0.4 },
 });
 
@@ -22,11 +22,7 @@ export function Touchable({
       role={role}
       aria-label={label}
       disabled={disabled}
-      style={({ pressed }) => [
-        style,
-        pressed && styles.pressed,
-        disabled && styles.disabled,
-      ]}
+      style={withPressedLook([style, disabled && styles.disabled])}
       {...{ [SELECTED]: selected }}
       {...props}
     />

@@ -1,11 +1,12 @@
-import { findById, groupIndex } from './data';
+import { findById } from './data';
 import { inNameOrder } from './discLists';
+import { groupIndex } from './groups';
 import { memoize } from './memo';
 import { Problem } from './problem';
 import { courseSchema, holeSchema, valid } from './schema';
 
-const holesByCourse = groupIndex('courseId');
-const plansByHole = groupIndex('holeId');
+const holesByCourse = groupIndex(hole => hole.courseId);
+const plansByHole = groupIndex(plan => plan.holeId);
 // An imported file may list holes in any order.
 const inPlayOrder = memoize(holes =>
   [...holes].sort((a, b) => a.number - b.number),

@@ -26,22 +26,6 @@ export const indexById = memoize(records => {
 
 export const findById = (records, id) => indexById(records).get(id);
 
-const NONE = [];
-
-/** Gives `(records, value)` => the records whose `field` is `value`, by a remembered index. */
-export function groupIndex(field) {
-  const indexOf = memoize(records => {
-    const groups = new Map();
-    records.forEach(record => {
-      const group = groups.get(record[field]);
-      if (group) group.push(record);
-      else groups.set(record[field], [record]);
-    });
-    return groups;
-  });
-  return (records, value) => indexOf(records).get(value) ?? NONE;
-}
-
 /** Like `map`, but gives back the same list when no record changed. */
 export function mapChanged(records, change) {
   const next = records.map(change);

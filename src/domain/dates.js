@@ -18,8 +18,12 @@ export function addDays(day, days) {
     .slice(0, 10);
 }
 
-export const isDay = text =>
-  /^[1-9]\d{3}-\d\d-\d\d$/.test(text) && addDays(text, 0) === text;
+export function isDay(text) {
+  if (!/^[1-9]\d{3}-\d\d-\d\d$/.test(text)) return false;
+  const [year, month, date] = text.split('-');
+  // A day that the month lacks rolls over into another.
+  return new Date(Date.UTC(year, month - 1, date)).getUTCMonth() === month - 1;
+}
 
 const DATE_TIME =
   /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)?$/;

@@ -1,6 +1,7 @@
 import { colorOf } from './color';
 import { isRetired } from './discs';
 import { stabilityOf, stabilityValue } from './flight';
+import { groupsOf } from './groups';
 import { memoize } from './memo';
 import { fold, squash } from './text';
 import { DISC_TYPES, RETIRED_REASONS } from './vocabulary';
@@ -14,7 +15,7 @@ const nameKey = memoize(disc =>
 );
 const createdTime = memoize(disc => Date.parse(disc.createdAt));
 
-const sortByName = discs =>
+export const inNameOrder = discs =>
   discs
     .map(disc => [nameKey(disc), disc])
     .sort((a, b) => compare(a[0], b[0]))
@@ -22,31 +23,22 @@ const sortByName = discs =>
 
 /** By a number, keeping the given order within each. Ranks are few, so this is nearly linear. */
 function sortByRank(discs, rankOf) {
-  const groups = new Map();
-  discs.forEach(disc => {
-    const rank = rankOf(disc);
-    if (groups.has(rank)) groups.get(rank).push(disc);
-    else groups.set(rank, [disc]);
-  });
-  return [...groups.keys()]
-    .sort((a, b) => a - b)
-    .flatMap(rank => groups.get(rank));
+  const groups = groupsOf(discs, rankOf);
+  const ranks = [...groups.keys()].sort((a, b) => a - b);
+  return [].concat(...ranks.map(rank => groups.get(rank)));
 }
 
-const sortBy = (discs, rankOf) => sortByRank(sortByName(discs), rankOf);
+const sortBy = (discs, rankOf) => sortByRank(inNameOrder(discs), rankOf);
 const ownedByName = memoize(discs =>
-  sortByName(discs.filter(disc => !isRetired(disc))),
+  inNameOrder(discs.filter(disc => !isRetired(disc))),
 );
 
 const RANKS = {
-  name: () => 0,
   speed: disc => disc.speed,
   stability: disc => -stabilityValue(disc),
   wear: disc => -disc.wear,
   newest: disc => -createdTime(disc),
 };
-
-export const inNameOrder = records => sortBy(records, RANKS.name);
 
 /** By type, then speed, then name. */
 export const inBagOrder = discs =>
@@ -57,7 +49,9 @@ export const discsInBag = (discs, bagId) =>
 
 /** Every disc that is not retired, in one of the collection's sort orders. */
 export const collectionOf = (discs, sort) =>
-  sortByRank(ownedByName(discs), RANKS[sort]);
+  sort === 'name'
+    ? ownedByName(discs)
+    : sortByRank(ownedByName(discs), RANKS[sort]);
 
 /** What could join a bag, by name. */
 export function discsOutside(discs, bagId) {
@@ -75,10 +69,12 @@ export const retiredOf = discs =>
     disc => -Date.parse(disc.retiredAt ?? '0001-01-01'),
   );
 
-const groupBy = (discs, field, keys) =>
-  keys
-    .map(key => ({ key, discs: discs.filter(disc => disc[field] === key) }))
-    .filter(group => group.discs.length);
+function groupBy(discs, field, keys) {
+  const groups = groupsOf(discs, disc => disc[field]);
+  return keys
+    .filter(key => groups.has(key))
+    .map(key => ({ key, discs: groups.get(key) }));
+}
 
 export const groupByType = discs => groupBy(discs, 'type', DISC_TYPES);
 export const groupByReason = discs =>

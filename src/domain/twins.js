@@ -1,5 +1,6 @@
 import { colorOf } from './color';
 import { mapChanged } from './data';
+import { groupIndex, groupsOf } from './groups';
 import { memoize } from './memo';
 import { MAX_TWIN_NUMBER } from './vocabulary';
 
@@ -11,16 +12,12 @@ const looksOf = memoize(disc =>
 
 export const areTwins = (a, b) => looksOf(a) === looksOf(b);
 
-/** Disc id to number, in order of entry. Retired discs keep theirs. */
-export const twinNumbers = memoize(discs => {
-  const groups = new Map();
-  discs.forEach(disc => {
-    const group = groups.get(looksOf(disc));
-    if (group) group.push(disc);
-    else groups.set(looksOf(disc), [disc]);
-  });
+const nameOf = disc => disc.name.toLowerCase();
+const discsNamed = groupIndex(nameOf);
+
+const numbersAmong = memoize(discs => {
   const numbers = new Map();
-  groups.forEach(group => {
+  groupsOf(discs, looksOf).forEach(group => {
     if (group.length < 2) return;
     let highest = group.reduce(
       (most, disc) => Math.max(most, disc.twinNumber ?? 0),
@@ -37,15 +34,17 @@ export const twinNumbers = memoize(discs => {
   return numbers;
 });
 
+/** In order of entry; retired discs keep theirs. Only namesakes are compared, so a screenful is cheap. */
+export const twinNumberOf = (discs, disc) =>
+  numbersAmong(discsNamed(discs, nameOf(disc))).get(disc.id);
+
 /** Stores the numbers of the twins of `examples`, so that one leaving or joining shifts none. */
 export function pinTwinNumbers(discs, examples) {
   const looks = new Set(examples.map(looksOf));
-  const numbers = twinNumbers(discs);
   return mapChanged(discs, disc => {
-    const twinNumber = numbers.get(disc.id) ?? disc.twinNumber;
-    return looks.has(looksOf(disc)) &&
-      twinNumber !== disc.twinNumber &&
-      twinNumber <= MAX_TWIN_NUMBER
+    if (!looks.has(looksOf(disc))) return disc;
+    const twinNumber = twinNumberOf(discs, disc) ?? disc.twinNumber;
+    return twinNumber !== disc.twinNumber && twinNumber <= MAX_TWIN_NUMBER
       ? { ...disc, twinNumber }
       : disc;
   });

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { startTransition, useMemo, useOptimistic, useState } from 'react';
 import {
   collectionOf,
   filterDiscs,
@@ -6,16 +6,17 @@ import {
   retiredOf,
   searchDiscs,
 } from '../domain/discLists';
-import { useSetting } from './useData';
-import { useListedDiscs } from './useListedDiscs';
+import { changeSettings } from '../store/settingsActions';
+import { useData, useSetting } from './useData';
 
 /** The Collection's view, search, filters and sort, and the discs that they leave `shown`. */
 export function useCollection() {
   const [isRetiredView, setRetiredView] = useState(false);
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
-  const sort = useSetting('collectionSort');
-  const discs = useListedDiscs();
+  // The list takes a new order while that is still being stored.
+  const [sort, showSort] = useOptimistic(useSetting('collectionSort'));
+  const discs = useData(data => data.discs);
 
   const all = useMemo(
     () => (isRetiredView ? retiredOf(discs) : collectionOf(discs, sort)),
@@ -25,6 +26,12 @@ export function useCollection() {
     () => searchDiscs(isRetiredView ? all : filterDiscs(all, filters), query),
     [all, filters, isRetiredView, query],
   );
+
+  const setSort = collectionSort =>
+    startTransition(async () => {
+      showSort(collectionSort);
+      await changeSettings({ collectionSort });
+    });
 
   function clear() {
     setQuery('');
@@ -41,6 +48,7 @@ export function useCollection() {
     filters,
     setFilters,
     sort,
+    setSort,
     clear,
   };
 }

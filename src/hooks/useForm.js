@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { describeProblem } from '../i18n';
 import { useOnce } from './useOnce';
 
@@ -19,10 +19,10 @@ export function useForm(initial, problemsOf) {
   const savedAt = useRef(0);
   const problems = wasTried ? problemsOf(values) : {};
 
-  const set = changes => {
+  const set = useCallback(changes => {
     savedAt.current = 0;
     setState(state => ({ ...state, values: { ...state.values, ...changes } }));
-  };
+  }, []);
   const errorOf = name => problems[name] && describeProblem(problems[name]);
 
   /** Goes to the first error, or else calls `save(values)` and, if that saved, `then()`. */

@@ -39,12 +39,25 @@ i18next.services.formatter.add('figure', number =>
   formatNumber(number).replace(/\B(?=(\d{3})+$)/g, ','),
 );
 
-export const { t } = i18next;
+const MOST_REMEMBERED = 4000;
+const remembered = new Map();
+
+/** Gives a `t` for `namespace`. It remembers its answers, since each row asks for the same few. */
+export const wordsOf = namespace => (key, values) => {
+  const question = `${namespace} ${key} ${JSON.stringify(values)}`;
+  if (!remembered.has(question)) {
+    if (remembered.size === MOST_REMEMBERED) remembered.clear();
+    remembered.set(question, i18next.t(key, { ns: namespace, ...values }));
+  }
+  return remembered.get(question);
+};
+
+export const t = wordsOf('common');
 
 /** A Problem in the player's words, with the problem that caused it, if any. */
 export function describeProblem({ code, details }) {
   const { cause, field, collection } = details;
-  return t(code, {
+  return i18next.t(code, {
     ns: 'problems',
     replace: {
       ...details,

@@ -1,10 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
 import { useTheme } from '../design-system/theme';
 import { MODALS, PUSHED, TABS } from './routes';
-import { AS_MODAL, AS_PUSHED, screenLayout } from './presentation';
+import { AS_MODAL, AS_PUSHED, Coverable } from './presentation';
+import { ScreenData } from './ScreenData';
 import { TabBar } from './TabBar';
 import { useWarmUp } from './useWarmUp';
 
@@ -13,6 +13,12 @@ const Tab = createBottomTabNavigator();
 
 const NO_HEADER = { headerShown: false };
 const KEEP_TITLE = { enabled: false };
+
+const screenLayout = ({ children }) => (
+  <ScreenData>
+    <Coverable>{children}</Coverable>
+  </ScreenData>
+);
 
 const screensOf = (routes, options) =>
   Object.entries(routes).map(([name, load]) => (
@@ -39,26 +45,28 @@ function TabStack({ route }) {
 const renderTabBar = props => <TabBar {...props} />;
 
 function Tabs() {
+  const drawnAhead = useWarmUp();
   return (
     <Tab.Navigator screenOptions={NO_HEADER} tabBar={renderTabBar}>
       {Object.keys(TABS).map(name => (
-        <Tab.Screen key={name} name={name} component={TabStack} />
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={TabStack}
+          options={{ lazy: !drawnAhead.includes(name) }}
+        />
       ))}
     </Tab.Navigator>
   );
 }
 
 export function Navigation() {
-  useWarmUp();
   const { isDark, background } = useTheme();
-  const theme = useMemo(
-    () => ({
-      ...DefaultTheme,
-      dark: isDark,
-      colors: { ...DefaultTheme.colors, background },
-    }),
-    [isDark, background],
-  );
+  const theme = {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: { ...DefaultTheme.colors, background },
+  };
   return (
     <NavigationContainer theme={theme} documentTitle={KEEP_TITLE}>
       <Stack.Navigator screenOptions={NO_HEADER} screenLayout={screenLayout}>

@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { Icon } from '../design-system/Icon';
 import { Text } from '../design-system/Text';
 import { makeStyles } from '../design-system/theme';
 import { COLUMN } from '../design-system/tokens';
 import { Touchable } from '../design-system/Touchable';
+import { t } from '../i18n';
 import { TABS } from './routes';
 
 const useStyles = makeStyles(theme => ({
@@ -41,49 +41,58 @@ function useIsKeyboardUp() {
   return isUp;
 }
 
-export function TabBar({ state, navigation, insets }) {
-  const { t } = useTranslation();
+function Tab({ name, routeKey, isCurrent, navigation }) {
   const styles = useStyles();
-  if (useIsKeyboardUp()) return null;
+  const [label, { icon }] = [t(`tabs.${name}`), TABS[name]];
+  const tone = isCurrent ? 'accent' : 'muted';
 
-  function open({ key, name }, isCurrent) {
+  function open() {
     // On its own tab, this event takes the stack back to its first screen.
-    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    navigation.emit({
+      type: 'tabPress',
+      target: routeKey,
+      canPreventDefault: true,
+    });
     if (!isCurrent) navigation.navigate(name);
   }
 
   return (
+    <Touchable
+      role="tab"
+      label={label}
+      aria-selected={isCurrent}
+      onPress={open}
+      style={styles.tab}
+    >
+      <Icon name={isCurrent ? icon : `${icon}-outline`} size={24} tone={tone} />
+      <Text
+        variant="chip"
+        tone={tone}
+        allowFontScaling={false}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function TabBar({ state, navigation, insets }) {
+  const styles = useStyles();
+  const isKeyboardUp = useIsKeyboardUp();
+  if (isKeyboardUp) return null;
+  return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        {state.routes.map((route, at) => {
-          const isCurrent = at === state.index;
-          const [label, { icon }] = [t(`tabs.${route.name}`), TABS[route.name]];
-          const tone = isCurrent ? 'accent' : 'muted';
-          return (
-            <Touchable
-              key={route.key}
-              role="tab"
-              label={label}
-              aria-selected={isCurrent}
-              onPress={() => open(route, isCurrent)}
-              style={styles.tab}
-            >
-              <Icon
-                name={isCurrent ? icon : `${icon}-outline`}
-                size={24}
-                tone={tone}
-              />
-              <Text
-                variant="chip"
-                tone={tone}
-                allowFontScaling={false}
-                style={styles.label}
-              >
-                {label}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {state.routes.map(({ key, name }, at) => (
+          <Tab
+            key={key}
+            name={name}
+            routeKey={key}
+            isCurrent={at === state.index}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </View>
   );

@@ -7,4 +7,4 @@ export const AS_MODAL = {
   gestureEnabled: false,
 };
 
-export const screenLayout = ({ children }) => children;
+export { Fragment as Coverable } from 'react';

@@ -7,12 +7,12 @@ export const AS_PUSHED = { presentation: 'transparentModal' };
 export const AS_MODAL = { ...AS_PUSHED };
 
 const styles = StyleSheet.create({
-  shown: { flex: 1 },
-  covered: { flex: 1, visibility: 'hidden' },
+  shown: { flex: 1, contain: 'strict' },
+  covered: { flex: 1, contain: 'strict', visibility: 'hidden' },
 });
 
 /** Out of the keyboard's reach while covered; focus comes back to where it was. */
-function Coverable({ children }) {
+export function Coverable({ children }) {
   const isShown = useIsFocused();
   const lastFocused = useRef();
   useLayoutEffect(() => {
@@ -37,5 +37,3 @@ function Coverable({ children }) {
     </View>
   );
 }
-
-export const screenLayout = ({ children }) => <Coverable>{children}</Coverable>;

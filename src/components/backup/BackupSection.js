@@ -1,19 +1,19 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { RowGroup, Section } from '../../design-system/Card';
 import { Row } from '../../design-system/Row';
 import { Text } from '../../design-system/Text';
 import { space } from '../../design-system/tokens';
 import { useOnce } from '../../hooks/useOnce';
-import { formatTime } from '../../i18n';
+import { formatTime, wordsOf } from '../../i18n';
 import { exportBackup } from '../../store/backupActions';
 import { useStore } from '../../store/store';
 import { importBackup, swapBack } from './backupPrompts';
 
+const t = wordsOf('settings');
+
 const styles = StyleSheet.create({ footnote: { paddingHorizontal: space.xs } });
 
 export function BackupSection() {
-  const { t } = useTranslation('settings');
   const backedUpAt = useStore(state => state.device.backedUpAt);
   const replacedAt = useStore(state => state.device.replacedAt);
   const onExport = useOnce(exportBackup);

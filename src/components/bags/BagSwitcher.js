@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../design-system/Button';
 import { Icon } from '../../design-system/Icon';
@@ -10,7 +9,10 @@ import { TOUCH } from '../../design-system/tokens';
 import { Touchable } from '../../design-system/Touchable';
 import { countsByBag } from '../../domain/bags';
 import { currentData } from '../../hooks/useData';
+import { wordsOf } from '../../i18n';
 import { activateBag } from '../../store/bagActions';
+
+const t = wordsOf('bags');
 
 const styles = StyleSheet.create({
   // A full-size target around a title of the usual height.
@@ -28,7 +30,6 @@ const styles = StyleSheet.create({
 
 /** The Bag's title, which changes the active bag. */
 export function BagSwitcher({ bag }) {
-  const { t } = useTranslation('bags');
   const navigation = useNavigation();
   const name = bag?.name ?? t('firstName');
 

@@ -1,20 +1,21 @@
 import { memo, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card, RowGroup, Section } from '../../design-system/Card';
+import { useIsCramped } from '../../design-system/room';
 import { Row } from '../../design-system/Row';
 import { Text } from '../../design-system/Text';
-import { useIsCramped } from '../../design-system/useIsCramped';
 import { withFillers } from '../../domain/chart/gaps';
 import { useData } from '../../hooks/useData';
+import { wordsOf } from '../../i18n';
 import { moveDiscs } from '../../store/discActions';
 import { DiscLine } from '../discs/DiscLine';
 import { slotWords } from './chartWords';
 import { offerDiscs } from './discsSheet';
 
+const t = wordsOf('chart');
+
 const MOST_OFFERED = 2;
 
 function FillableGap({ gap, bagId }) {
-  const { t } = useTranslation('chart');
   const isCramped = useIsCramped(300);
   const { fillers } = gap;
   const title = t('noSlot', { slot: slotWords(gap) });
@@ -47,7 +48,6 @@ function FillableGap({ gap, bagId }) {
 
 /** What the discs lack. With a `bagId`, shelf discs are offered to fill each gap. */
 export const Gaps = memo(function Gaps({ gaps, bagId }) {
-  const { t } = useTranslation('chart');
   const allDiscs = useData(data => data.discs);
   const all = useMemo(
     () => withFillers(gaps, bagId ? allDiscs : []),

@@ -1,5 +1,4 @@
 import { memo, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../design-system/Card';
 import { Text } from '../../design-system/Text';
@@ -9,8 +8,11 @@ import { COLUMN, radius, space } from '../../design-system/tokens';
 import { Touchable } from '../../design-system/Touchable';
 import { dotBox } from '../../domain/chart/labels';
 import { layOutChart, MOST_NAMED } from '../../domain/chart/layout';
+import { wordsOf } from '../../i18n';
 import { labelTexts, stackSentence } from './chartWords';
 import { PlotDrawing } from './PlotDrawing';
+
+const t = wordsOf('chart');
 
 const FONT_SIZE = 12;
 // The plot cannot grow sideways, so its words grow less than other text.
@@ -50,7 +52,6 @@ function PlotText({ size, box, style, ...props }) {
 
 /** The words that screen readers get from the dots and the lines below instead. */
 function PlotWords({ chart, size, gutter }) {
-  const { t } = useTranslation('chart');
   const named = chart.isHeaped ? [] : chart.stacks;
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.words]}>
@@ -130,7 +131,6 @@ function Target({ stack: { discs, dots, target }, size, onOpen }) {
 
 /** Speed against stability. `onOpen` is given the discs of the dot that was tapped. */
 export const Plot = memo(function Plot({ discs, gaps, onOpen }) {
-  const { t } = useTranslation('chart');
   // A guess until it is measured, so that the first frame is already a chart.
   const guess = Math.min(useWindowDimensions().width, COLUMN) - 2 * space.md;
   const [measured, setMeasured] = useState();

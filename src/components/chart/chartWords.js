@@ -1,7 +1,7 @@
 import { extent } from '../../domain/chart/axes';
 import { colorOf } from '../../domain/color';
 import { stabilityOf } from '../../domain/flight';
-import { twinNumbers } from '../../domain/twins';
+import { twinNumberOf } from '../../domain/twins';
 import { currentData } from '../../hooks/useData';
 import { t } from '../../i18n';
 import { numberedName, spokenFlight } from '../discs/discWords';
@@ -9,7 +9,7 @@ import { numberedName, spokenFlight } from '../discs/discWords';
 const MOST_LISTED = 3;
 
 export const nameOf = disc =>
-  numberedName(disc, twinNumbers(currentData().discs).get(disc.id));
+  numberedName(disc, twinNumberOf(currentData().discs, disc));
 
 const stabilityWord = stability =>
   t(`discs:stability.${stability}`).toLowerCase();

@@ -1,11 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TextField } from '../../design-system/TextField';
 import { space } from '../../design-system/tokens';
 import { HOLE_INPUTS, holeProblem } from '../../domain/courseForm';
 import { useAutosave } from '../../hooks/useAutosave';
 import { useSetting } from '../../hooks/useData';
+import { wordsOf } from '../../i18n';
 import { editHole } from '../../store/courseActions';
+
+const t = wordsOf('courses');
 
 const styles = StyleSheet.create({
   fields: { gap: space.sm },
@@ -15,7 +17,6 @@ const styles = StyleSheet.create({
 });
 
 function HoleField({ hole, name, units, ...props }) {
-  const { t } = useTranslation('courses');
   const { show, read } = HOLE_INPUTS[name];
   const field = useAutosave({
     // Unsaved feet must not come back as meters.

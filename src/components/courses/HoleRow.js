@@ -5,7 +5,7 @@ import { Icon } from '../../design-system/Icon';
 import { Text } from '../../design-system/Text';
 import { space } from '../../design-system/tokens';
 import { Touchable } from '../../design-system/Touchable';
-import { twinNumbers } from '../../domain/twins';
+import { twinNumberOf } from '../../domain/twins';
 import { useData } from '../../hooks/useData';
 import { t } from '../../i18n';
 import { DiscSwatch } from '../discs/DiscSwatch';
@@ -32,7 +32,7 @@ export const HoleRow = memo(function HoleRow({ hole, wind, units }) {
   const navigation = useNavigation();
   const { plan, disc, isUnavailable } = usePlan({ holeId: hole.id, wind });
   const name = useData(
-    data => disc && numberedName(disc, twinNumbers(data.discs).get(disc.id)),
+    data => disc && numberedName(disc, twinNumberOf(data.discs, disc)),
   );
   const title = t('courses:hole.title', { number: hole.number });
   const details = holeDetails(hole, units);

@@ -1,11 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { TextField } from '../../design-system/TextField';
 import { discSchema, fieldProblems } from '../../domain/schema';
 import { useAutosave } from '../../hooks/useAutosave';
+import { wordsOf } from '../../i18n';
 import { editDisc, notesDraftKey } from '../../store/discActions';
 
+const t = wordsOf('discs');
+
 export function DiscNotes({ disc: { id, notes } }) {
-  const { t } = useTranslation('discs');
   const field = useAutosave({
     key: notesDraftKey(id),
     saved: notes,

@@ -1,12 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../design-system/Card';
+import { useIsCramped } from '../../design-system/room';
 import { Text } from '../../design-system/Text';
 import { space } from '../../design-system/tokens';
-import { useIsCramped } from '../../design-system/useIsCramped';
+import { wordsOf } from '../../i18n';
 import { DiscFlight } from '../discs/DiscFlight';
 import { FlightGrid } from '../discs/FlightTiles';
 import { StabilityChip } from '../discs/StabilityChip';
+
+const t = wordsOf('discs');
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
@@ -23,7 +25,6 @@ const styles = StyleSheet.create({
 });
 
 export function FlightCard({ disc }) {
-  const { t } = useTranslation('discs');
   const isWorn = disc.wear > 1;
   const isStacked = useIsCramped(260);
   return (

@@ -16,7 +16,7 @@ const styles = StyleSheet.create({
 
 const markingOf = (label, numbered) =>
   numbered
-    ? numberMarking(label)
+    ? numberMarking(Number(label))
     : typeMarking(label, t(`discs:type.${label}`));
 
 /** The tray, with the pool's die in it. `rolling` is what useRoll gives. */
@@ -24,9 +24,11 @@ export function Tray({ view, pool, rolling, still }) {
   const theme = useTheme();
   const { die, chosen, roll, grab, cancel } = rolling;
   const { discs, labels, numbered } = pool;
+  // By what the labels say, so that a change to a disc does not redraw the die.
+  const faces = labels.join();
   const markings = useMemo(
-    () => labels.map(label => markingOf(label, numbered)),
-    [labels, numbered],
+    () => faces.split(',').map(label => markingOf(label, numbered)),
+    [faces, numbered],
   );
   const flick = useFlick({
     die,

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../design-system/Button';
 import { Chip } from '../../design-system/Chip';
@@ -8,7 +7,9 @@ import {
   SETTING_CHOICES,
   STABILITIES,
 } from '../../domain/vocabulary';
-import { changeSettings } from '../../store/settingsActions';
+import { wordsOf } from '../../i18n';
+
+const t = wordsOf('discs');
 
 const FILTERS = Object.entries({
   type: DISC_TYPES,
@@ -21,9 +22,7 @@ const styles = StyleSheet.create({
   chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 });
 
-export function DiscFilters({ filters, onChange, sort }) {
-  const { t } = useTranslation('discs');
-
+export function DiscFilters({ filters, onChange, sort, onSort }) {
   async function chooseFilter(name, values) {
     const value = await choose({
       title: t(`collection.filter.${name}`),
@@ -40,7 +39,7 @@ export function DiscFilters({ filters, onChange, sort }) {
   }
 
   async function chooseSort() {
-    const collectionSort = await choose({
+    const chosen = await choose({
       title: t('collection.sort'),
       options: SETTING_CHOICES.collectionSort.map(value => ({
         value,
@@ -49,7 +48,7 @@ export function DiscFilters({ filters, onChange, sort }) {
       })),
       value: sort,
     });
-    if (collectionSort) changeSettings({ collectionSort });
+    if (chosen) onSort(chosen);
   }
 
   return (

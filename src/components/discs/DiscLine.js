@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../design-system/Icon';
+import { useIsCramped } from '../../design-system/room';
 import { Text } from '../../design-system/Text';
 import { makeStyles } from '../../design-system/theme';
 import { Touchable } from '../../design-system/Touchable';
-import { useIsCramped } from '../../design-system/useIsCramped';
 import { findById } from '../../domain/data';
-import { twinNumbers } from '../../domain/twins';
+import { twinNumberOf } from '../../domain/twins';
 import { useData } from '../../hooks/useData';
 import { DiscSwatch } from './DiscSwatch';
 import { numberedName, placeOf, rowDetails, rowSentence } from './discWords';
@@ -52,14 +52,12 @@ export const DiscLine = memo(function DiscLine({
   onLongPress,
   ...props
 }) {
-  const [styles, wearBar, isCramped] = [
-    useStyles(),
-    useWearBarStyles(),
-    useIsCramped(370),
-  ];
+  const styles = useStyles();
+  const wearBar = useWearBarStyles();
+  const isCramped = useIsCramped(370);
   const name = numberedName(
     disc,
-    useData(data => twinNumbers(data.discs).get(disc.id)),
+    useData(data => twinNumberOf(data.discs, disc)),
   );
   const bagName = useData(data =>
     showPlace ? findById(data.bags, disc.bagId)?.name : undefined,

@@ -1,10 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../design-system/Button';
 import { EmptyState } from '../../design-system/EmptyState';
 import { SearchField } from '../../design-system/SearchField';
+import { wordsOf } from '../../i18n';
+
+const t = wordsOf('discs');
 
 export function DiscSearch({ query, onChange }) {
-  const { t } = useTranslation('discs');
   return (
     <SearchField
       label={t('collection.search')}
@@ -15,7 +16,6 @@ export function DiscSearch({ query, onChange }) {
 }
 
 export function NoMatches({ onClear }) {
-  const { t } = useTranslation('discs');
   return (
     <EmptyState icon="search-outline" title={t('collection.noMatches')}>
       <Button label={t('collection.clear')} onPress={onClear} />

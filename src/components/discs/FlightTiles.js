@@ -15,7 +15,6 @@ const useStyles = makeStyles(theme => ({
     textAlign: 'center',
     backgroundColor: theme.tile,
     borderRadius: radius.tile,
-    overflow: 'hidden',
   },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   large: {

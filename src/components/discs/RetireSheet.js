@@ -1,16 +1,18 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../../design-system/Button';
+import { useIsCramped } from '../../design-system/room';
 import { Segmented } from '../../design-system/Segmented';
 import { closeSheet, openSheet } from '../../design-system/sheet/sheets';
 import { FieldError, TextField } from '../../design-system/TextField';
 import { space } from '../../design-system/tokens';
-import { useIsCramped } from '../../design-system/useIsCramped';
 import { addDays, isDay, localDay } from '../../domain/dates';
 import { retirementProblems } from '../../domain/discs';
 import { RETIRED_REASONS } from '../../domain/vocabulary';
 import { useForm } from '../../hooks/useForm';
+import { wordsOf } from '../../i18n';
 import { retireDiscs } from '../../store/discActions';
+
+const t = wordsOf('discs');
 
 const styles = StyleSheet.create({
   date: {
@@ -24,7 +26,6 @@ const styles = StyleSheet.create({
 });
 
 function RetireForm({ ids, onDone }) {
-  const { t } = useTranslation('discs');
   const isCramped = useIsCramped(180);
   const today = localDay(new Date());
   const form = useForm({ reason: null, day: today, note: '' }, values =>

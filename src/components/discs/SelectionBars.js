@@ -1,14 +1,16 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { onBackPress } from '../../design-system/backPress';
 import { Button, ButtonRow, IconButton } from '../../design-system/Button';
+import { useIsCramped } from '../../design-system/room';
 import { Heading } from '../../design-system/Text';
 import { makeStyles } from '../../design-system/theme';
 import { space } from '../../design-system/tokens';
-import { useIsCramped } from '../../design-system/useIsCramped';
+import { wordsOf } from '../../i18n';
 import { notify } from '../../store/store';
+
+const t = wordsOf('discs');
 
 const useStyles = makeStyles(theme => ({
   header: {
@@ -33,7 +35,6 @@ function PlainButton({ label, onPress }) {
 
 /** Stands in for a tab's header. "Select all" takes the discs `shown` and no others. */
 export function SelectionHeader({ selection, chosen, shown }) {
-  const { t } = useTranslation('discs');
   const styles = useStyles();
   const { end } = selection;
   useFocusEffect(useCallback(() => onBackPress(end), [end]));

@@ -11,7 +11,6 @@ const useStyles = makeStyles(theme =>
       {
         backgroundColor: theme[`${stability}Fill`],
         borderRadius: 11,
-        overflow: 'hidden',
         paddingHorizontal: 7,
         paddingVertical: 3,
       },

@@ -5,7 +5,6 @@ export const useWearBarStyles = makeStyles(theme => ({
     height: 6,
     borderRadius: 3,
     backgroundColor: theme.track,
-    overflow: 'hidden',
   },
   fill: { height: 6, borderRadius: 3, backgroundColor: theme.muted },
 }));

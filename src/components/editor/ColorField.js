@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../design-system/Button';
 import { Section } from '../../design-system/Card';
@@ -8,7 +8,10 @@ import { FieldError } from '../../design-system/TextField';
 import { space, TOUCH } from '../../design-system/tokens';
 import { Touchable } from '../../design-system/Touchable';
 import { colorOf, PALETTE } from '../../domain/color';
+import { wordsOf } from '../../i18n';
 import { DiscSwatch } from '../discs/DiscSwatch';
+
+const t = wordsOf('discs');
 
 const styles = StyleSheet.create({
   swatches: { flexDirection: 'row', flexWrap: 'wrap' },
@@ -23,9 +26,12 @@ const styles = StyleSheet.create({
   word: { flex: 1, minWidth: 0 },
 });
 
-export function ColorField({ form }) {
-  const { t } = useTranslation('discs');
-  const { value, error, onChangeText: setColor, ref } = form.field('color');
+export const ColorField = memo(function ColorField({
+  value,
+  error,
+  onChangeText: setColor,
+  ref,
+}) {
   const isSwatch = Object.values(PALETTE).includes(value);
   return (
     <Section title={t('field.color')}>
@@ -75,4 +81,4 @@ export function ColorField({ form }) {
       <FieldError error={error} />
     </Section>
   );
-}
+});

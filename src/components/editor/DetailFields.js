@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Section } from '../../design-system/Card';
 import { Row } from '../../design-system/Row';
@@ -8,24 +7,25 @@ import { ACTIVE_BAG } from '../../domain/bags';
 import { nearestTyped } from '../../domain/numbers';
 import { RANGES } from '../../domain/vocabulary';
 import { useData } from '../../hooks/useData';
+import { wordsOf } from '../../i18n';
 import { placeOptions } from '../discs/discCommands';
 import { NumberEntry } from '../NumberEntry';
 import { ColorField } from './ColorField';
 import { PlasticField } from './PlasticField';
 
+const t = wordsOf('discs');
+
 const USUAL_WEIGHT = 174;
 const styles = StyleSheet.create({ card: { padding: 12 } });
 
-function BagField({ form }) {
-  const { t } = useTranslation('discs');
+function BagField({ chosen, set }) {
   const options = placeOptions(useData(data => data.bags));
   const activeId = useData(data => data.settings.activeBagId);
-  const chosen = form.values.bagId;
   // "Save and add another" can create the bag that was only promised.
   const value = chosen === ACTIVE_BAG ? (activeId ?? chosen) : chosen;
   async function chooseBag() {
     const bagId = await choose({ title: t('field.bagId'), options, value });
-    if (bagId !== undefined) form.set({ bagId });
+    if (bagId !== undefined) set({ bagId });
   }
   return (
     <Card>
@@ -41,10 +41,9 @@ function BagField({ form }) {
 
 /** The editor's fields below the flight numbers. A retired disc is in no bag. */
 export function DetailFields({ form, canBeBagged }) {
-  const { t } = useTranslation('discs');
   return (
     <>
-      <ColorField form={form} />
+      <ColorField {...form.field('color')} />
       <Section
         title={t('editor.condition')}
         aside={t(`wearName.${nearestTyped(form.values.wear, RANGES.wear)}`)}
@@ -64,7 +63,7 @@ export function DetailFields({ form, canBeBagged }) {
           />
         </Card>
       </Section>
-      {canBeBagged && <BagField form={form} />}
+      {canBeBagged && <BagField chosen={form.values.bagId} set={form.set} />}
       <TextField
         {...form.field('manufacturer')}
         label={t('field.manufacturer')}

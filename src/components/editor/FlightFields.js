@@ -1,21 +1,36 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Section } from '../../design-system/Card';
 import { Segmented } from '../../design-system/Segmented';
 import { space } from '../../design-system/tokens';
 import { nearestTyped } from '../../domain/numbers';
 import { DISC_TYPES, FLIGHT_FIELDS, RANGES } from '../../domain/vocabulary';
+import { wordsOf } from '../../i18n';
 import { DiscFlight } from '../discs/DiscFlight';
 import { StabilityChip } from '../discs/StabilityChip';
 import { NumberEntry } from '../NumberEntry';
+
+const t = wordsOf('discs');
 
 const styles = StyleSheet.create({
   card: { padding: 12 },
   drawing: { alignItems: 'center', paddingTop: space.xs },
 });
 
+function TypeField({ value, set }) {
+  return (
+    <Segmented
+      label={t('field.type')}
+      options={DISC_TYPES.map(type => ({
+        value: type,
+        label: t(`type.${type}`),
+      }))}
+      value={value}
+      onChange={type => set({ type })}
+    />
+  );
+}
+
 export function FlightFields({ form }) {
-  const { t } = useTranslation('discs');
   const flight = Object.fromEntries(
     FLIGHT_FIELDS.map(name => [
       name,
@@ -24,15 +39,7 @@ export function FlightFields({ form }) {
   );
   return (
     <Section title={t('editor.flight')} aside={<StabilityChip disc={flight} />}>
-      <Segmented
-        label={t('field.type')}
-        options={DISC_TYPES.map(value => ({
-          value,
-          label: t(`type.${value}`),
-        }))}
-        value={form.values.type}
-        onChange={type => form.set({ type })}
-      />
+      <TypeField value={form.values.type} set={form.set} />
       <Card padded style={styles.card}>
         {FLIGHT_FIELDS.map(name => (
           <NumberEntry

@@ -1,5 +1,4 @@
-import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { RowGroup } from '../../design-system/Card';
 import { Row } from '../../design-system/Row';
@@ -8,16 +7,18 @@ import { TextField } from '../../design-system/TextField';
 import { suggestMolds } from '../../domain/catalogue';
 import { moldFill } from '../../domain/discForm';
 import { useData } from '../../hooks/useData';
+import { wordsOf } from '../../i18n';
 import { flightFigures, spokenFlight } from '../discs/discWords';
 import { FlightTiles } from '../discs/FlightTiles';
+
+const t = wordsOf('discs');
 
 const MOST_SUGGESTIONS = 4;
 const styles = StyleSheet.create({ note: { paddingHorizontal: 4 } });
 
 /** Suggests molds while `isSuggesting`; one tap fills the form. */
 export function MoldField({ form, isSuggesting, onSuggesting, autoFocus }) {
-  const { t } = useTranslation('discs');
-  const discs = useData(data => data.discs);
+  const discs = useDeferredValue(useData(data => data.discs));
   const [picked, setPicked] = useState();
   const query = isSuggesting ? form.values.mold.trim() : '';
   const suggestions = useMemo(

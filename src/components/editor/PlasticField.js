@@ -1,43 +1,50 @@
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../design-system/Chip';
 import { TextField } from '../../design-system/TextField';
 import { suggestPlastics } from '../../domain/catalogue';
 import { useData } from '../../hooks/useData';
+import { wordsOf } from '../../i18n';
+
+const t = wordsOf('discs');
 
 const MOST_SUGGESTIONS = 4;
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 });
 
-export function PlasticField({ form }) {
-  const { t } = useTranslation('discs');
-  const discs = useData(data => data.discs);
-  const { plastic, manufacturer } = form.values;
-  const suggestions = useMemo(
-    () => suggestPlastics(plastic, manufacturer, discs, MOST_SUGGESTIONS),
-    [plastic, manufacturer, discs],
+function Suggestions({ plastic, manufacturer, onChoose }) {
+  const discs = useDeferredValue(useData(data => data.discs));
+  const names = suggestPlastics(plastic, manufacturer, discs, MOST_SUGGESTIONS);
+  if (!names.length) return null;
+  return (
+    <View style={styles.chips}>
+      {names.map(name => (
+        <Chip
+          key={name}
+          text={name}
+          active={name === plastic}
+          onPress={() => onChoose(name)}
+        />
+      ))}
+    </View>
   );
+}
+
+export function PlasticField({ form }) {
+  const field = form.field('plastic');
   return (
     <TextField
-      {...form.field('plastic')}
+      {...field}
       label={t('field.plastic')}
       autoCapitalize="words"
       autoCorrect={false}
     >
-      {suggestions.length > 0 && (
-        <View style={styles.chips}>
-          {suggestions.map(name => (
-            <Chip
-              key={name}
-              text={name}
-              active={name === plastic}
-              onPress={() => form.set({ plastic: name })}
-            />
-          ))}
-        </View>
-      )}
+      <Suggestions
+        plastic={field.value}
+        manufacturer={form.values.manufacturer}
+        onChoose={field.onChangeText}
+      />
     </TextField>
   );
 }

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../design-system/Button';
 import { RowGroup } from '../../design-system/Card';
 import { Row } from '../../design-system/Row';
@@ -9,14 +8,15 @@ import { Text } from '../../design-system/Text';
 import { Problem } from '../../domain/problem';
 import { useData } from '../../hooks/useData';
 import { useOnce } from '../../hooks/useOnce';
-import { describeProblem } from '../../i18n';
+import { describeProblem, wordsOf } from '../../i18n';
+
+const t = wordsOf('spreadsheet');
 
 // The catalogue and the CSV parser load when a row is tapped.
 const actions = () => require('../../store/spreadsheetActions');
 
 /** The card of Settings that exports and imports spreadsheets. */
 export function SpreadsheetRows() {
-  const { t } = useTranslation('spreadsheet');
   const navigation = useNavigation();
   const hasDiscs = useData(data => data.discs.length > 0);
   const [isReading, setIsReading] = useState(false);

@@ -1,33 +1,53 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  GestureDetector,
+  GestureHandlerRootView,
+} from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '../../i18n';
 import { IconButton } from '../Button';
 import { holdFocus } from '../focus';
 import { Heading } from '../Text';
 import { makeStyles } from '../theme';
 import { COLUMN, space } from '../tokens';
+import { useReducedMotion } from '../useReducedMotion';
 import { closeSheet } from './sheets';
+import { useDragDown } from './useDragDown';
 
-const MOTION = { duration: 180 };
+const slide = keyframes => ({
+  animationName: keyframes,
+  animationDuration: 180,
+  animationTimingFunction: 'ease-out',
+  animationFillMode: 'both',
+});
+const down = translateY => ({ transform: [{ translateY }] });
+// A short rise, so that the sheet can be read from its first frame.
+const RISING = slide({ from: down('25%'), to: down('0%') });
+const SINKING = slide({ from: down('0%'), to: down('100%') });
 
 const useStyles = makeStyles(theme => ({
+  layer: {
+    ...StyleSheet.absoluteFill,
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+  },
   scrim: { backgroundColor: theme.scrim },
-  leaving: { pointerEvents: 'none' },
+  idle: { pointerEvents: 'none' },
   column: {
-    flex: 1,
+    flexShrink: 1,
     width: '100%',
     maxWidth: COLUMN,
     alignSelf: 'center',
-    pointerEvents: 'box-none',
   },
-  background: {
+  panel: {
+    flexShrink: 1,
     backgroundColor: theme.background,
     borderTopLeftRadius: 20,
     borderTopRightRadius: 20,
   },
+  gone: { opacity: 0 },
   handle: {
     alignSelf: 'center',
     width: 36,
@@ -37,92 +57,99 @@ const useStyles = makeStyles(theme => ({
     backgroundColor: theme.muted,
     opacity: 0.4,
   },
-  content: { paddingHorizontal: space.md, gap: 12 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    marginRight: -space.sm,
-    marginBottom: -space.xs,
+    paddingLeft: space.md,
+    paddingRight: space.sm,
+    paddingBottom: space.sm,
   },
   title: { flex: 1, outlineWidth: 0, outlineStyle: 'solid' },
+  content: { paddingHorizontal: space.md, gap: 12 },
 }));
 
-// The library's own handle and background read as sliders to a screen reader.
-function Handle() {
-  return <View style={useStyles().handle} />;
-}
-
-function Background({ style }) {
-  return <View style={[style, useStyles().background]} />;
-}
-
-export function SheetFrame({ title, isOpen, children }) {
-  const { t } = useTranslation();
+function Panel({ sheet: { title, content }, isOpen, isStill }) {
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
-  const [sheet, heading] = [useRef(null), useRef(null)];
-
-  useEffect(() => {
-    if (isOpen) return holdFocus(heading.current);
-    sheet.current?.close();
-    return undefined;
-  }, [isOpen, heading, sheet]);
+  const { bottom } = useSafeAreaInsets();
+  const heading = useRef(null);
+  useEffect(() => (isOpen ? holdFocus(heading.current) : undefined), [isOpen]);
+  const [shown, leaving] = isStill ? [null, styles.gone] : [RISING, SINKING];
 
   return (
-    <GestureHandlerRootView
+    <Animated.View
       role="dialog"
       aria-label={title}
       aria-modal={isOpen}
       aria-hidden={!isOpen}
       inert={!isOpen}
       onAccessibilityEscape={closeSheet}
-      style={[StyleSheet.absoluteFill, isOpen ? styles.scrim : styles.leaving]}
+      style={[styles.panel, isOpen ? shown : leaving]}
     >
-      <Pressable
-        aria-hidden
-        accessible={false}
-        tabIndex={-1}
-        onPress={closeSheet}
-        style={StyleSheet.absoluteFill}
-      />
-      <View style={styles.column}>
-        <BottomSheet
-          ref={sheet}
-          enablePanDownToClose
-          onClose={closeSheet}
-          topInset={top + space.lg}
-          animationConfigs={MOTION}
-          handleComponent={Handle}
-          backgroundComponent={Background}
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
+      <View style={styles.handle} />
+      <View style={styles.header}>
+        <Heading
+          ref={heading}
+          tabIndex={-1}
+          variant="heading"
+          style={styles.title}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View
-              style={[styles.content, { paddingBottom: bottom + space.md }]}
-            >
-              <View style={styles.header}>
-                <Heading
-                  ref={heading}
-                  tabIndex={-1}
-                  variant="heading"
-                  style={styles.title}
-                >
-                  {title}
-                </Heading>
-                <IconButton
-                  label={t('close')}
-                  icon="close"
-                  tone="muted"
-                  onPress={closeSheet}
-                />
-              </View>
-              {children}
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
+          {title}
+        </Heading>
+        <IconButton
+          label={t('close')}
+          icon="close"
+          tone="muted"
+          onPress={closeSheet}
+        />
       </View>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+      >
+        <View style={[styles.content, { paddingBottom: bottom + space.md }]}>
+          {content}
+        </View>
+      </ScrollView>
+    </Animated.View>
+  );
+}
+
+/** The scrim and the drag, which stay mounted, around the `sheet` if there is one. */
+export function SheetFrame({ sheet, isOpen }) {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const isStill = useReducedMotion();
+  const drag = useDragDown(sheet, closeSheet);
+
+  return (
+    <GestureHandlerRootView
+      style={[
+        styles.layer,
+        { paddingTop: top + space.lg },
+        isOpen ? styles.scrim : styles.idle,
+      ]}
+    >
+      {isOpen && (
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={closeSheet}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      <GestureDetector gesture={drag.gesture} userSelect="auto">
+        <Animated.View style={[styles.column, drag.style]}>
+          {sheet && (
+            <Panel
+              key={sheet.key}
+              sheet={sheet}
+              isOpen={isOpen}
+              isStill={isStill}
+            />
+          )}
+        </Animated.View>
+      </GestureDetector>
     </GestureHandlerRootView>
   );
 }

@@ -8,7 +8,7 @@ const styles = StyleSheet.create({ app: { flex: 1 } });
 
 /** Wraps the app, which is out of reach while a sheet is open over it. */
 export function SheetHost({ children }) {
-  const { sheet, isOpen } = useSheet();
+  const { sheet, isOpen, hasFrame } = useSheet();
 
   useEffect(() => {
     if (!sheet) return undefined;
@@ -21,17 +21,13 @@ export function SheetHost({ children }) {
     return () => clearTimeout(timer);
   }, [sheet, isOpen]);
 
-  const SheetFrame = sheet && require('./SheetFrame').SheetFrame;
+  const SheetFrame = hasFrame && require('./SheetFrame').SheetFrame;
   return (
     <>
       <View aria-hidden={isOpen} collapsable={false} style={styles.app}>
         {children}
       </View>
-      {sheet && (
-        <SheetFrame key={sheet.key} title={sheet.title} isOpen={isOpen}>
-          {sheet.content}
-        </SheetFrame>
-      )}
+      {hasFrame && <SheetFrame sheet={sheet} isOpen={isOpen} />}
     </>
   );
 }

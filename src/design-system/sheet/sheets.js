@@ -4,7 +4,14 @@ import { rememberFocus } from '../focus';
 
 // One sheet at a time, drawn by SheetHost over the whole app. A native modal would
 // hide the toasts, and iOS refuses to present one while another is leaving.
-export const useSheet = create(() => ({ sheet: null, isOpen: false }));
+export const useSheet = create(() => ({
+  sheet: null,
+  isOpen: false,
+  hasFrame: false,
+}));
+
+/** Mounts the frame that all sheets share, ahead of the first one. */
+export const prepareSheet = () => useSheet.setState({ hasFrame: true });
 
 let count = 0;
 
@@ -21,6 +28,7 @@ export function openSheet({ title, content, onClose }) {
   useSheet.setState({
     sheet: { key: count, title, content, onClose, returnFocus },
     isOpen: true,
+    hasFrame: true,
   });
 }
 

@@ -16,7 +16,6 @@ import { space } from '../../design-system/tokens';
 import { ACTIVE_BAG, activeBag } from '../../domain/bags';
 import { discsInBag, groupByType } from '../../domain/discLists';
 import { useData } from '../../hooks/useData';
-import { useListedDiscs } from '../../hooks/useListedDiscs';
 import { useSelection } from '../../hooks/useSelection';
 
 const styles = StyleSheet.create({ footer: { marginTop: space.md } });
@@ -24,7 +23,7 @@ const styles = StyleSheet.create({ footer: { marginTop: space.md } });
 export function BagScreen({ navigation }) {
   const { t } = useTranslation('bags');
   const bag = useData(activeBag);
-  const allDiscs = useListedDiscs();
+  const allDiscs = useData(data => data.discs);
   const discs = useMemo(
     () => discsInBag(allDiscs, bag?.id),
     [allDiscs, bag?.id],

@@ -1,9 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DiscFilters } from '../../components/discs/DiscFilters';
 import { DiscSearch } from '../../components/discs/DiscSearch';
 import { Segmented } from '../../design-system/Segmented';
 import { space } from '../../design-system/tokens';
+import { wordsOf } from '../../i18n';
+
+const t = wordsOf('discs');
 
 const styles = StyleSheet.create({
   controls: { gap: space.xs, paddingBottom: space.xs },
@@ -11,7 +13,6 @@ const styles = StyleSheet.create({
 });
 
 export function CollectionControls({ collection, onChangeView }) {
-  const { t } = useTranslation('discs');
   const { all, isRetiredView, query, setQuery, filters, setFilters, sort } =
     collection;
   return (
@@ -31,7 +32,12 @@ export function CollectionControls({ collection, onChangeView }) {
         </View>
       )}
       {all.length > 0 && !isRetiredView && (
-        <DiscFilters filters={filters} onChange={setFilters} sort={sort} />
+        <DiscFilters
+          filters={filters}
+          onChange={setFilters}
+          sort={sort}
+          onSort={collection.setSort}
+        />
       )}
     </View>
   );

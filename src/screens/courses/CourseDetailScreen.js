@@ -18,7 +18,8 @@ export function CourseDetailScreen({ navigation, route: { params } }) {
   const { t } = useTranslation('courses');
   const course = useShownRecord('courses', params.id);
   const holes = useData(data => holesOf(data, params.id));
-  const [wind, units] = [useWind(), useSetting('units')];
+  const wind = useWind();
+  const units = useSetting('units');
   // The screen opens on the holes in view, and the rest follow a frame later.
   const isWhole = useDeferredValue(true, false);
   if (!course) return null;

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { askAndEditCourse } from '../../components/courses/coursePrompts';
+import { EditorBar } from '../../components/EditorBar';
 import { NumberEntry } from '../../components/NumberEntry';
-import { Button } from '../../design-system/Button';
 import { Page } from '../../design-system/Page';
-import { Screen, TopBar } from '../../design-system/Screen';
+import { Screen } from '../../design-system/Screen';
 import { TextField } from '../../design-system/TextField';
 import {
   courseFieldsOf,
@@ -15,7 +15,6 @@ import { findById } from '../../domain/data';
 import { RANGES } from '../../domain/vocabulary';
 import { currentData } from '../../hooks/useData';
 import { useForm } from '../../hooks/useForm';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { addCourse } from '../../store/courseActions';
 
 export function CourseEditorScreen({ route }) {
@@ -24,19 +23,19 @@ export function CourseEditorScreen({ route }) {
     findById(currentData().courses, route.params?.id),
   );
   const form = useForm(courseFormOf(course), courseFormProblems);
-  const leave = useLeaveGuard(form.isChanged);
 
-  const save = () =>
-    form.submit(values => {
-      const fields = courseFieldsOf(values);
-      return course ? askAndEditCourse(course.id, fields) : addCourse(fields);
-    }, leave);
+  function save(values) {
+    const fields = courseFieldsOf(values);
+    return course ? askAndEditCourse(course.id, fields) : addCourse(fields);
+  }
 
   return (
     <Screen modal>
-      <TopBar cancel title={t(course ? 'editor.editTitle' : 'editor.newTitle')}>
-        <Button kind="plain" label={t('common:save')} onPress={save} />
-      </TopBar>
+      <EditorBar
+        title={t(course ? 'editor.editTitle' : 'editor.newTitle')}
+        form={form}
+        save={save}
+      />
       <Page>
         <TextField
           {...form.field('name')}

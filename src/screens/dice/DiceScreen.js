@@ -13,10 +13,10 @@ import { Screen, TabHeader } from '../../design-system/Screen';
 import { space } from '../../design-system/tokens';
 import { poolOf } from '../../domain/dice/pool';
 import { viewOf } from '../../domain/dice/view';
-import { twinNumbers } from '../../domain/twins';
+import { twinNumberOf } from '../../domain/twins';
 import { useData } from '../../hooks/useData';
 import { useInFront } from '../../hooks/useInFront';
-import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { useReducedMotion } from '../../design-system/useReducedMotion';
 import { t } from '../../i18n';
 import { ShakeListener } from '../../services/shake';
 
@@ -50,9 +50,8 @@ export function DiceScreen({ navigation }) {
   const { chosen, isMoving, roll } = rolling;
 
   const count = pool.discs.length;
-  const nameOf = disc =>
-    numberedName(disc, twinNumbers(data.discs).get(disc.id));
-  const open = () => navigation.navigate('DiscDetail', { id: chosen.id });
+  const nameOf = disc => numberedName(disc, twinNumberOf(data.discs, disc));
+  const open = () => navigation.navigate('DiscDetail', { id: chosen?.id });
   // A tab that is out of sight can be laid out at no size.
   const measure = ({ nativeEvent: { layout } }) =>
     layout.width > 0 && setSize(layout);

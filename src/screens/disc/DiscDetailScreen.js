@@ -15,13 +15,14 @@ import {
 } from '../../components/discs/discWords';
 import { Button, ButtonRow } from '../../design-system/Button';
 import { RowGroup, Section } from '../../design-system/Card';
+import { Later } from '../../design-system/Later';
 import { Page } from '../../design-system/Page';
+import { useIsCramped } from '../../design-system/room';
 import { Screen, Title, TopBar } from '../../design-system/Screen';
 import { Text } from '../../design-system/Text';
-import { useIsCramped } from '../../design-system/useIsCramped';
 import { colorOf } from '../../domain/color';
 import { isRetired } from '../../domain/discs';
-import { twinNumbers } from '../../domain/twins';
+import { twinNumberOf } from '../../domain/twins';
 import { useData } from '../../hooks/useData';
 import { useShownRecord } from '../../hooks/useShownRecord';
 
@@ -31,7 +32,7 @@ const styles = StyleSheet.create({
 });
 
 function Identity({ disc }) {
-  const twinNumber = useData(data => twinNumbers(data.discs).get(disc.id));
+  const twinNumber = useData(data => twinNumberOf(data.discs, disc));
   const model = [disc.manufacturer, disc.mold].filter(Boolean).join(' ');
   return (
     <View style={styles.identity}>
@@ -70,34 +71,36 @@ export function DiscDetailScreen({ navigation, route }) {
         <Identity disc={disc} />
         <FlightCard disc={disc} />
         <WearCard disc={disc} />
-        <DiscNotes disc={disc} />
-        <Section title={t('detail.belongs')}>
-          <RowGroup>
-            <DiscPlace disc={disc} />
-          </RowGroup>
-          <PlannedHoles disc={disc} />
-        </Section>
-        <ButtonRow>
-          <Button
-            grow
-            label={t('action.duplicate')}
-            onPress={() =>
-              navigation.navigate('DiscEditor', { copyOf: disc.id })
-            }
-          />
-          <Button
-            grow
-            label={change.label}
-            onPress={() => change.run([disc], () => navigation.goBack())}
-          />
-          <Button
-            grow
-            kind="danger"
-            label={DELETE.label}
-            onPress={() => DELETE.run([disc])}
-          />
-        </ButtonRow>
-        <DiscHistory disc={disc} />
+        <Later>
+          <DiscNotes disc={disc} />
+          <Section title={t('detail.belongs')}>
+            <RowGroup>
+              <DiscPlace disc={disc} />
+            </RowGroup>
+            <PlannedHoles disc={disc} />
+          </Section>
+          <ButtonRow>
+            <Button
+              grow
+              label={t('action.duplicate')}
+              onPress={() =>
+                navigation.navigate('DiscEditor', { copyOf: disc.id })
+              }
+            />
+            <Button
+              grow
+              label={change.label}
+              onPress={() => change.run([disc], () => navigation.goBack())}
+            />
+            <Button
+              grow
+              kind="danger"
+              label={DELETE.label}
+              onPress={() => DELETE.run([disc])}
+            />
+          </ButtonRow>
+          <DiscHistory disc={disc} />
+        </Later>
       </Page>
     </Screen>
   );

@@ -1,11 +1,13 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailFields } from '../../components/editor/DetailFields';
 import { FlightFields } from '../../components/editor/FlightFields';
 import { MoldField } from '../../components/editor/MoldField';
+import { EditorBar } from '../../components/EditorBar';
 import { Button } from '../../design-system/Button';
+import { Later } from '../../design-system/Later';
 import { Page } from '../../design-system/Page';
-import { Screen, TopBar } from '../../design-system/Screen';
+import { Screen } from '../../design-system/Screen';
 import { TextField } from '../../design-system/TextField';
 import { findById } from '../../domain/data';
 import {
@@ -19,7 +21,6 @@ import {
 import { isRetired } from '../../domain/discs';
 import { currentData } from '../../hooks/useData';
 import { useForm } from '../../hooks/useForm';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { addDisc, saveFromEditor } from '../../store/discActions';
 
 /** Edits the disc `id`, or starts a new one as a `copyOf` another or in the bag `bagId`. */
@@ -37,20 +38,13 @@ export function DiscEditorScreen({ route }) {
     startingPoint(route.params),
   );
   const form = useForm(initial, discFormProblems);
-  const leave = useLeaveGuard(form.isChanged);
   const [isSuggesting, setSuggesting] = useState(false);
-  // The screen opens on its first fields, and the rest follow a frame later.
-  const isWhole = useDeferredValue(true, false);
 
-  const save = () =>
-    form.submit(
-      values =>
-        disc
-          ? saveFromEditor(disc.id, changedFields(values, initial))
-          : // A copy returns to its original, where nothing else shows that it was made.
-            addDisc(fieldsOf(values), { announce: !isBlank }),
-      leave,
-    );
+  const save = values =>
+    disc
+      ? saveFromEditor(disc.id, changedFields(values, initial))
+      : // A copy returns to its original, where nothing else shows that it was made.
+        addDisc(fieldsOf(values), { announce: !isBlank });
 
   const saveAndAddAnother = () =>
     form.submit(
@@ -60,9 +54,11 @@ export function DiscEditorScreen({ route }) {
 
   return (
     <Screen modal>
-      <TopBar cancel title={t(disc ? 'editor.editTitle' : 'editor.newTitle')}>
-        <Button kind="plain" label={t('common:save')} onPress={save} />
-      </TopBar>
+      <EditorBar
+        title={t(disc ? 'editor.editTitle' : 'editor.newTitle')}
+        form={form}
+        save={save}
+      />
       <Page>
         <MoldField
           form={form}
@@ -76,13 +72,16 @@ export function DiscEditorScreen({ route }) {
           autoCapitalize="words"
           onFocus={() => setSuggesting(false)}
         />
-        {isWhole && <FlightFields form={form} />}
-        {isWhole && (
+        <Later>
+          <FlightFields form={form} />
           <DetailFields form={form} canBeBagged={!disc || !isRetired(disc)} />
-        )}
-        {isWhole && !disc && (
-          <Button label={t('editor.saveAndAdd')} onPress={saveAndAddAnother} />
-        )}
+          {!disc && (
+            <Button
+              label={t('editor.saveAndAdd')}
+              onPress={saveAndAddAnother}
+            />
+          )}
+        </Later>
       </Page>
     </Screen>
   );

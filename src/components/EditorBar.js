@@ -1,0 +1,18 @@
+import { Button } from '../design-system/Button';
+import { TopBar } from '../design-system/Screen';
+import { useLeaveGuard } from '../hooks/useLeaveGuard';
+import { t } from '../i18n';
+
+/** Cancel and Save over a `form`. Leaving it with changes asks first. */
+export function EditorBar({ title, form, save }) {
+  const leave = useLeaveGuard(form.isChanged);
+  return (
+    <TopBar cancel title={title}>
+      <Button
+        kind="plain"
+        label={t('save')}
+        onPress={() => form.submit(save, leave)}
+      />
+    </TopBar>
+  );
+}
