@@ -66,7 +66,7 @@ module.exports = {
     ],
     'import/no-unresolved': [
       'error',
-      { ignore: ['ionicons/static$', '^vite$'] },
+      { ignore: ['Ionicons.json$', '^vite$'] },
     ],
     'import/no-restricted-paths': [
       'error',

@@ -2,7 +2,7 @@ import { transformSync } from '@babel/core';
 
 export default {
   entry: [
-    'web/main.js',
+    'web/{main,reactNative}.js',
     'src/**/*.web.js',
     'scripts/*.mjs',
     'scripts/check-native/*.mjs',

@@ -9,6 +9,7 @@
 
 :where(.view) {
   position: relative;
+  z-index: 0;
   display: flex;
   flex-direction: column;
   align-content: flex-start;

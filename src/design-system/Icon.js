@@ -1,16 +1,25 @@
-import { Ionicons } from '@react-native-vector-icons/ionicons/static';
+import glyphs from '@react-native-vector-icons/ionicons/glyphmaps/Ionicons.json';
+import { StyleSheet, Text } from 'react-native';
 import { useTheme } from './theme';
+
+const styles = StyleSheet.create({
+  icon: { fontFamily: 'Ionicons', userSelect: 'none' },
+});
 
 /** Hidden from screen readers, which would read out its glyph. */
 export function Icon({ name, size = 22, tone = 'text', color, style }) {
   const theme = useTheme();
   return (
-    <Ionicons
+    <Text
       aria-hidden
-      name={name}
-      size={size}
-      color={color ?? theme[tone]}
-      style={style}
-    />
+      allowFontScaling={false}
+      style={[
+        styles.icon,
+        { fontSize: size, color: color ?? theme[tone] },
+        style,
+      ]}
+    >
+      {String.fromCodePoint(glyphs[name])}
+    </Text>
   );
 }

@@ -1,5 +1,8 @@
 import { useLayoutEffect } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+
+// A row that has not changed is then not painted again.
+const styles = StyleSheet.create({ cell: { contain: 'content' } });
 
 /** The list needs only a cell's size. The usual onLayout also walks every ancestor for its place. */
 export function ListCell({ ref, onLayout, style, children }) {
@@ -18,7 +21,7 @@ export function ListCell({ ref, onLayout, style, children }) {
     };
   }, [ref, onLayout]);
   return (
-    <View ref={ref} style={style}>
+    <View ref={ref} style={[styles.cell, style]}>
       {children}
     </View>
   );

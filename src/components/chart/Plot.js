@@ -1,16 +1,16 @@
 import { memo, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../design-system/Card';
-import { Text } from '../../design-system/Text';
+import { Later } from '../../design-system/Later';
 import { useTextScale } from '../../design-system/textScale';
 import { useTheme } from '../../design-system/theme';
 import { COLUMN, radius, space } from '../../design-system/tokens';
 import { Touchable } from '../../design-system/Touchable';
-import { dotBox } from '../../domain/chart/labels';
 import { layOutChart, MOST_NAMED } from '../../domain/chart/layout';
 import { wordsOf } from '../../i18n';
 import { labelTexts, stackSentence } from './chartWords';
 import { PlotDrawing } from './PlotDrawing';
+import { PlotText, PlotWords } from './PlotWords';
 
 const t = wordsOf('chart');
 
@@ -22,84 +22,15 @@ const BORDERS = 2;
 
 const styles = StyleSheet.create({
   card: { paddingVertical: EDGE, gap: space.xs },
-  placed: { position: 'absolute', textAlign: 'center' },
-  words: { pointerEvents: 'none' },
-  target: {
-    position: 'absolute',
-    justifyContent: 'flex-end',
-    borderRadius: radius.control,
-  },
-  pressed: { borderRadius: radius.control, opacity: 0.45 },
+  target: { position: 'absolute', borderRadius: radius.control },
+  pressed: { flex: 1, borderRadius: radius.control, opacity: 0.45 },
   centered: { textAlign: 'center' },
-  count: { fontSize: 11 },
   axis: { paddingHorizontal: space.sm },
   bands: { flexDirection: 'row', justifyContent: 'space-between' },
 });
 
-/** Text at the size that the layout allowed for, whatever the phone would make of it. */
-function PlotText({ size, box, style, ...props }) {
-  const lineHeight = box?.height ?? Math.ceil(size * 1.25);
-  return (
-    <Text
-      variant="caption"
-      numberOfLines={1}
-      allowFontScaling={false}
-      style={[box && styles.placed, box, { fontSize: size, lineHeight }, style]}
-      {...props}
-    />
-  );
-}
-
-/** The words that screen readers get from the dots and the lines below instead. */
-function PlotWords({ chart, size, gutter }) {
-  const named = chart.isHeaped ? [] : chart.stacks;
-  return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, styles.words]}>
-      {chart.ticks.map(({ speeds, y }) => (
-        <PlotText
-          key={y}
-          tone="muted"
-          size={chart.isHeaped ? FONT_SIZE - 1 : size}
-          box={{
-            left: -gutter,
-            top: y - size,
-            width: gutter,
-            height: 2 * size,
-          }}
-        >
-          {speeds.join('–')}
-        </PlotText>
-      ))}
-      {chart.gapBoxes.map(({ key, box }) => (
-        <PlotText key={key} tone="muted" size={size} box={box}>
-          {t('gap')}
-        </PlotText>
-      ))}
-      {named
-        .filter(stack => stack.label)
-        .map(({ key, label }) => (
-          <PlotText key={key} variant="chip" size={size} box={label.box}>
-            {label.text}
-          </PlotText>
-        ))}
-      {named
-        .filter(stack => stack.discs.length > 1)
-        .map(stack => (
-          <PlotText
-            key={`count ${stack.key}`}
-            variant="chip"
-            box={dotBox(stack)}
-            style={styles.count}
-          >
-            {stack.discs.length}
-          </PlotText>
-        ))}
-    </View>
-  );
-}
-
-/** The button over a dot or a heap. A heap's count is written on it. */
-function Target({ stack: { discs, dots, target }, size, onOpen }) {
+/** The button over a dot or a heap. */
+function Target({ stack: { discs, target }, onOpen }) {
   const { muted } = useTheme();
   return (
     <Touchable
@@ -107,24 +38,9 @@ function Target({ stack: { discs, dots, target }, size, onOpen }) {
       onPress={() => onOpen(discs)}
       style={[styles.target, target]}
     >
-      {({ pressed }) => (
-        <>
-          {pressed && (
-            <View
-              style={[
-                StyleSheet.absoluteFill,
-                styles.pressed,
-                { backgroundColor: muted },
-              ]}
-            />
-          )}
-          {dots && (
-            <PlotText variant="chip" size={size} style={styles.centered}>
-              {discs.length}
-            </PlotText>
-          )}
-        </>
-      )}
+      {({ pressed }) =>
+        pressed && <View style={[styles.pressed, { backgroundColor: muted }]} />
+      }
     </Touchable>
   );
 }
@@ -167,9 +83,11 @@ export const Plot = memo(function Plot({ discs, gaps, onOpen }) {
       <View style={inset}>
         <PlotDrawing chart={chart} />
         <PlotWords chart={chart} size={size} gutter={gutter} />
-        {chart.stacks.map(stack => (
-          <Target key={stack.key} stack={stack} size={size} onOpen={onOpen} />
-        ))}
+        <Later>
+          {chart.stacks.map(stack => (
+            <Target key={stack.key} stack={stack} onOpen={onOpen} />
+          ))}
+        </Later>
       </View>
       <View aria-hidden style={[styles.bands, isLarge ? styles.axis : inset]}>
         {chart.bands.map(band => (

@@ -4,6 +4,7 @@ import { HoleFields } from '../../components/courses/HoleFields';
 import { PlanCard } from '../../components/courses/PlanCard';
 import { useWind, WindToggle } from '../../components/courses/WindToggle';
 import { Button, ButtonRow } from '../../design-system/Button';
+import { Later } from '../../design-system/Later';
 import { Page } from '../../design-system/Page';
 import { Screen, TopBar } from '../../design-system/Screen';
 import { makeStyles } from '../../design-system/theme';
@@ -13,6 +14,8 @@ import { findById } from '../../domain/data';
 import { WINDS } from '../../domain/vocabulary';
 import { useData } from '../../hooks/useData';
 import { useShownRecord } from '../../hooks/useShownRecord';
+
+const FIRST_CARDS = 2;
 
 const useStyles = makeStyles(theme => ({
   steps: {
@@ -34,6 +37,14 @@ export function HolePlannerScreen({ navigation, route: { params } }) {
   if (!hole || !course) return null;
 
   const first = params.wind ?? today;
+  const cards = [first, ...WINDS.filter(wind => wind !== first)].map(wind => (
+    <PlanCard
+      key={wind}
+      holeId={hole.id}
+      wind={wind}
+      isToday={wind === today}
+    />
+  ));
   const show = ({ id }) => navigation.setParams({ id, wind: undefined });
   const stepTo = number => ({
     grow: true,
@@ -53,14 +64,8 @@ export function HolePlannerScreen({ navigation, route: { params } }) {
       {/* Each hole and wind starts at the top, with no field still being typed in. */}
       <Page key={hole.id + first}>
         <HoleFields hole={hole} />
-        {[first, ...WINDS.filter(wind => wind !== first)].map(wind => (
-          <PlanCard
-            key={wind}
-            holeId={hole.id}
-            wind={wind}
-            isToday={wind === today}
-          />
-        ))}
+        {cards.slice(0, FIRST_CARDS)}
+        <Later>{cards.slice(FIRST_CARDS)}</Later>
       </Page>
       <View style={styles.steps}>
         <ButtonRow>

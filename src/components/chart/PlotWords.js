@@ -1,0 +1,92 @@
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../design-system/Text';
+import { dotBox } from '../../domain/chart/labels';
+import { wordsOf } from '../../i18n';
+
+const t = wordsOf('chart');
+
+const SMALL = 11;
+
+const styles = StyleSheet.create({
+  placed: { position: 'absolute', textAlign: 'center' },
+  words: { pointerEvents: 'none' },
+  count: { fontSize: SMALL },
+});
+
+function heapCountBox({ target: { left, top, width, height } }, size) {
+  const line = Math.ceil(size * 1.25);
+  return { left, width, top: top + height - line, height: line };
+}
+
+/** Text at the size that the layout allowed for, whatever the phone would make of it. */
+export function PlotText({ size, box, style, ...props }) {
+  const lineHeight = box?.height ?? Math.ceil(size * 1.25);
+  return (
+    <Text
+      variant="caption"
+      numberOfLines={1}
+      allowFontScaling={false}
+      style={[box && styles.placed, box, { fontSize: size, lineHeight }, style]}
+      {...props}
+    />
+  );
+}
+
+/** The words that screen readers get from the dots and the lines below instead. */
+export function PlotWords({ chart, size, gutter }) {
+  const named = chart.isHeaped ? [] : chart.stacks;
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.words]}>
+      {chart.ticks.map(({ speeds, y }) => (
+        <PlotText
+          key={y}
+          tone="muted"
+          size={chart.isHeaped ? SMALL : size}
+          box={{
+            left: -gutter,
+            top: y - size,
+            width: gutter,
+            height: 2 * size,
+          }}
+        >
+          {speeds.join('–')}
+        </PlotText>
+      ))}
+      {chart.gapBoxes.map(({ key, box }) => (
+        <PlotText key={key} tone="muted" size={size} box={box}>
+          {t('gap')}
+        </PlotText>
+      ))}
+      {chart.isHeaped &&
+        chart.stacks.map(stack => (
+          <PlotText
+            key={`heap ${stack.key}`}
+            variant="chip"
+            size={size}
+            box={heapCountBox(stack, size)}
+          >
+            {stack.discs.length}
+          </PlotText>
+        ))}
+      {named
+        .filter(stack => stack.label)
+        .map(({ key, label }) => (
+          <PlotText key={key} variant="chip" size={size} box={label.box}>
+            {label.text}
+          </PlotText>
+        ))}
+      {named
+        .filter(stack => stack.discs.length > 1)
+        .map(stack => (
+          <PlotText
+            key={`count ${stack.key}`}
+            variant="chip"
+            box={dotBox(stack)}
+            style={styles.count}
+          >
+            {stack.discs.length}
+          </PlotText>
+        ))}
+    </View>
+  );
+}
