@@ -64,10 +64,7 @@ module.exports = {
         message: 'The React Compiler would skip this call on later renders.',
       },
     ],
-    'import/no-unresolved': [
-      'error',
-      { ignore: ['Ionicons.json$', '^vite$'] },
-    ],
+    'import/no-unresolved': ['error', { ignore: ['Ionicons.json$', '^vite$'] }],
     'import/no-restricted-paths': [
       'error',
       {

@@ -33,7 +33,7 @@ test('check 1: a first disc is on the shelf, overstable', async ({
   await nowAndAfterReload(page, async () => {
     await player.openTab('Collection');
     await expect(player.rows).toHaveAccessibleName(
-      'Blue Driver, Shelf, speed 12, glide 5, turn −1, fade 3, overstable, wear 3 of 10',
+      'Blue Driver, Shelf, 12, 5, −1, 3, overstable, wear 3 of 10',
     );
     await expect(player.rows.getByText('Overstable')).toBeVisible();
   });
@@ -134,7 +134,7 @@ test('check 5: a restored disc is on the shelf, with no reason', async ({
     await player.openTab('Collection');
     await player.pick('Discs');
     await player.tap(/^Wraith, Star, Shelf/);
-    await expect(player.control('Move, now: Shelf')).toBeVisible();
+    await expect(player.control('Shelf, Move')).toBeVisible();
     await expect(player.control('Retire')).toBeVisible();
   });
 });

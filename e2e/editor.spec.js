@@ -143,5 +143,5 @@ test('a failed write says so and keeps the form, which then saves', async ({
   await expect(player.rows).toHaveCount(1);
   await expect(page.getByRole('alert')).toBeHidden();
   await page.reload();
-  await expect(player.rows).toHaveAccessibleName(/^Leopard, speed 6\.5/);
+  await expect(player.rows).toHaveAccessibleName(/^Leopard, 6\.5/);
 });

@@ -37,9 +37,7 @@ test('a known mold is in the bag after 3 taps and 4 letters', async ({
   await player.tap(/^Destroyer/);
   await player.tap('Save');
   await expect.poll(player.outline).toEqual(['Distance drivers', 'Destroyer']);
-  await expect(player.rows).toHaveAccessibleName(
-    /Innova, speed 12, glide 5, turn −1, fade 3/,
-  );
+  await expect(player.rows).toHaveAccessibleName(/Innova, 12, 5, −1, 3/);
   expect(await effort()).toEqual({ taps: 3, letters: 4 });
 });
 

@@ -39,7 +39,7 @@ test('check 1: a first disc lands on the shelf, overstable, and outlives a resta
   await openTab('Collection');
 
   expect(rowSentences()).toEqual([
-    'Blue Driver, Shelf, speed 12, glide 5, turn −1, fade 3, overstable, wear 3 of 10',
+    'Blue Driver, Shelf, 12, 5, −1, 3, overstable, wear 3 of 10',
   ]);
   expect(screen.getByText('Overstable')).toBeVisible();
   expect((await storedData(storage)).bags).toEqual([]);

@@ -7,6 +7,7 @@ import {
   launch,
   openTab,
   rowNames,
+  settle,
   tap,
 } from '../support/app';
 import { pressBack } from '../support/phone';
@@ -35,6 +36,23 @@ test('back closes a sheet, then the screen under it, then the app', async () => 
   expect(BackHandler.exitApp).not.toHaveBeenCalled();
   await pressBack();
   expect(BackHandler.exitApp).toHaveBeenCalledTimes(1);
+});
+
+test('back from a sheet with typed text asks, and back from the question keeps the text', async () => {
+  await tap(/^Zone/);
+  await tap('Retire');
+  await fill({ Note: 'In the pond' });
+  await pressBack();
+  expect(heading('Discard your changes?')).toBeVisible();
+  await pressBack();
+  expect(screen.getByDisplayValue('In the pond')).toBeVisible();
+  await pressBack();
+  await tap('Discard');
+  await settle(300);
+  await tap('Retire');
+  await pressBack();
+  expect(heading('Discard your changes?')).toBeNull();
+  expect(heading('Zone')).toBeVisible();
 });
 
 test('back closes a sheet, then the selection under it', async () => {

@@ -186,7 +186,7 @@ test('an edit keeps half steps, and can change the bag', async () => {
   await pick('Woods');
   await tap('Save');
 
-  expect(control('Move, now: Woods')).toBeVisible();
+  expect(control('Woods, Move')).toBeVisible();
   expect(discNamed(await storedData(storage), 'Volt')).toMatchObject({
     turn: -0.5,
     bagId: data.bags[1].id,

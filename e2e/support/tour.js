@@ -1,9 +1,43 @@
-import { dataWith, mold } from '../../__tests__/support/samples';
+import { withCourse, withPlan } from '../../__tests__/support/courses';
+import {
+  contextOn,
+  dataWith,
+  mold,
+  playerData,
+} from '../../__tests__/support/samples';
 import { writeBackup } from '../../src/domain/backup';
+import { addDiscs } from '../../src/domain/discs';
+import { WINDS } from '../../src/domain/vocabulary';
 import { chooseFile } from './files';
+import { storeEntries } from './site';
 
 // One walk through the screens and sheets. Each leg starts from a fresh launch
-// of data with discs in two bags, and calls `stop(name)` wherever there is something to see.
+// of `tourData`, and calls `stop(name)` wherever there is something to see.
+
+/** A player's data, with 40-character names, half steps, twins and a planned course. */
+export function tourData(settings) {
+  const start = playerData(settings);
+  const twin = mold('Destroyer', {
+    name: 'Championship Glow Destroyer Tour Series2',
+    plastic: 'Swirly Color Glow Halo Star Limited Run2',
+    speed: 12.5,
+    glide: 5.5,
+    turn: -0.5,
+    fade: 3.5,
+    weightG: 175,
+    bagId: start.settings.activeBagId,
+  });
+  return WINDS.reduce(
+    (data, wind) =>
+      withPlan(data, 1, wind, {
+        disc: 'Putting Aviar',
+        note: 'Flat, at the gap',
+      }),
+    withCourse(addDiscs(start, [twin, twin], contextOn()), {
+      name: 'Pennsylvania Conservation Area Long Tees',
+    }),
+  );
+}
 
 const SPREADSHEET =
   'Mold,Condition,Status\nBuzzz,8/10,bag\nTilt,9/10,retired\nHomemade,5/10,shelf';
@@ -42,11 +76,14 @@ const LEGS = {
     await visit('Manage bags');
     await player.tap('New bag');
     await visit('Save', 'Bag name, with an error');
+    await player.fill({ 'Bag name': 'Winter' });
+    await visit('Close', 'Discard typed text');
   },
 
   async disc({ player, stop, visit, sheet }) {
-    await player.rows.first().click();
-    await stop('Disc Detail');
+    await visit(/^Putting Aviar/, 'Disc Detail');
+    await visit('Show all 5 plans');
+    await player.tap('Back');
     await sheet('Retire');
     await visit('Edit');
     await player.fill({ Speed: '16' });
@@ -66,13 +103,15 @@ const LEGS = {
     await stop('Mold suggestions');
   },
 
-  async chart({ player, visit }) {
+  async chart({ player, visit, sheet }) {
     await visit('Chart');
+    await sheet(/^2 discs/, 'Discs of one dot');
+    await sheet(/^Compare/, 'Comparison');
     await player.openTab('Collection');
     await visit('Chart', 'Chart of the collection');
   },
 
-  async courses({ player, stop, visit }) {
+  async courses({ player, stop, visit, sheet }) {
     await player.openTab('Courses');
     await visit('Add course');
     await player.fill({ Name: 'Maple Ridge' });
@@ -82,7 +121,15 @@ const LEGS = {
     await visit(/^Maple Ridge/, 'Course Detail');
     await visit(/^Hole 4/, 'Hole Planner');
     await visit('Choose disc for headwind');
-    await visit(/^Firebird/, 'Hole Planner, with a plan');
+    await visit(/^Zone/, 'Hole Planner, with a plan');
+    await player.fill({ Par: '11' });
+    await stop('Hole Planner, with an error');
+    await player.fill({ Par: '3' });
+    await player.tap('Back');
+    await sheet('Delete course');
+    await player.tap('Edit');
+    await player.fill({ Holes: '3' });
+    await visit('Save', 'Shorten a course');
   },
 
   async dice({ player, stop }) {
@@ -111,9 +158,19 @@ const LEGS = {
     await offer('Import spreadsheet', 'discs.csv', SPREADSHEET);
     await player.control('Columns', 'heading').waitFor();
     await stop('Spreadsheet preview');
+    await sheet(/^Condition/, 'Meaning of a column');
     await player.tap('Cancel');
     await visit('About');
     await visit('Open-source licenses');
+  },
+
+  async recovery({ page, player, stop, sheet }) {
+    const url = page.url();
+    await storeEntries(page, url, { discs: '[{' });
+    await page.goto(url);
+    await player.control('Try again').waitFor();
+    await stop('Damaged data');
+    await sheet('Start empty');
   },
 };
 

@@ -33,7 +33,7 @@ const useStyles = makeStyles(theme => {
     filled: { backgroundColor: theme.tile, borderRadius: radius.control },
     label: { flexShrink: 1, textAlign: 'center', paddingVertical: space.xs },
     row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-    grow: { flexGrow: 1 },
+    grow: { flexGrow: 1, maxWidth: '100%' },
   };
 });
 
@@ -73,6 +73,7 @@ export function IconButton({
   label,
   icon,
   filled,
+  grow,
   tone = filled ? 'text' : 'accent',
   ...props
 }) {
@@ -80,7 +81,7 @@ export function IconButton({
   return (
     <Touchable
       label={label}
-      style={[styles.base, filled && styles.filled]}
+      style={[styles.base, filled && styles.filled, grow && styles.grow]}
       {...props}
     >
       <Icon name={icon} size={filled ? 20 : 25} tone={tone} />

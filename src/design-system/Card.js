@@ -22,6 +22,7 @@ const useStyles = makeStyles(theme => ({
     gap: space.sm,
     paddingHorizontal: space.xs,
   },
+  footnote: { paddingHorizontal: space.xs },
   shrink: { flexShrink: 1 },
   slice: {
     backgroundColor: theme.surface,
@@ -93,11 +94,17 @@ export function SectionTitle({ title, aside, style }) {
   );
 }
 
-export function Section({ title, aside, children, ...props }) {
+export function Section({ title, aside, footnote, children, ...props }) {
+  const styles = useStyles();
   return (
-    <View style={useStyles().section} {...props}>
+    <View style={styles.section} {...props}>
       <SectionTitle title={title} aside={aside} />
       {children}
+      {footnote && (
+        <Text variant="caption" tone="muted" style={styles.footnote}>
+          {footnote}
+        </Text>
+      )}
     </View>
   );
 }

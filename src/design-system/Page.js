@@ -1,11 +1,12 @@
 import { createContext, useCallback, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { focusedInput } from './focus';
+import { useTextScale } from './textScale';
 import { space } from './tokens';
 
 // Room for a field's label above it, and its error or suggestions beneath.
 const ABOVE = 40;
-const BELOW = 56;
+const BELOW = 60;
 
 const styles = StyleSheet.create({
   content: {
@@ -22,6 +23,7 @@ export const RevealContext = createContext(null);
 export function Page({ children }) {
   const scroller = useRef(null);
   const content = useRef(null);
+  const scale = useTextScale();
   const view = useRef({ top: 0, height: 0 });
 
   const revealFocused = useCallback(() => {
@@ -30,14 +32,17 @@ export function Page({ children }) {
       content.current,
       (x, y, width, height) => {
         const { top, height: room } = view.current;
-        const least = y + height + BELOW - room;
-        const target = Math.max(0, Math.min(y - ABOVE, Math.max(top, least)));
+        const least = y + height + BELOW * scale - room;
+        const target = Math.max(
+          0,
+          Math.min(y - ABOVE * scale, Math.max(top, least)),
+        );
         if (room && target !== top) scroller.current?.scrollTo({ y: target });
       },
       // The field is elsewhere, such as in a sheet.
       () => {},
     );
-  }, []);
+  }, [scale]);
 
   return (
     <ScrollView

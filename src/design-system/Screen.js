@@ -30,6 +30,7 @@ const useStyles = makeStyles(theme => ({
     paddingHorizontal: space.sm,
   },
   side: { flexDirection: 'row', minWidth: 76, minHeight: TOUCH },
+  narrow: { minWidth: TOUCH },
   end: { justifyContent: 'flex-end' },
   barTitle: { flex: 1, textAlign: 'center' },
 }));
@@ -86,7 +87,10 @@ export function TopBar({ title, cancel, onBack, children }) {
   const navigation = useNavigation();
   const isCramped = useIsCramped(260);
   const goBack = onBack ?? (() => navigation.goBack());
-  const side = [styles.side, isCramped && { minWidth: TOUCH }];
+  const side = [
+    styles.side,
+    (isCramped || !(cancel || children)) && styles.narrow,
+  ];
   return (
     <View style={styles.bar}>
       <View style={side}>

@@ -7,7 +7,8 @@ import { TOUCH } from './tokens';
 
 const styles = StyleSheet.create({
   field: { justifyContent: 'center' },
-  input: { paddingLeft: 38, paddingRight: TOUCH },
+  input: { paddingLeft: 38 },
+  clearable: { paddingRight: TOUCH },
   glass: { position: 'absolute', left: 12, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
 });
@@ -23,7 +24,7 @@ export function SearchField({ label, value, onChangeText }) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={styles.input}
+        style={[styles.input, value && styles.clearable]}
       />
       <Icon name="search" size={18} tone="muted" style={styles.glass} />
       {value ? (

@@ -8,13 +8,16 @@ const TABBABLE =
 /** Keeps the Tab key within the sheet. Making the rest inert would restyle all of it. */
 export function holdFocus(title) {
   const sheet = title.closest('[role="dialog"]');
-  if (!sheet.contains(document.activeElement))
+  const focused = document.activeElement;
+  if (!sheet.contains(focused) || !focused.checkVisibility())
     title.focus({ preventScroll: true });
 
   function cycle(event) {
     if (event.key !== 'Tab') return;
     event.preventDefault();
-    const stops = [...sheet.querySelectorAll(TABBABLE)];
+    const stops = [...sheet.querySelectorAll(TABBABLE)].filter(stop =>
+      stop.checkVisibility(),
+    );
     const at = stops.indexOf(document.activeElement);
     stops
       .at(event.shiftKey ? Math.max(at, 0) - 1 : (at + 1) % stops.length)

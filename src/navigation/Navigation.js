@@ -3,7 +3,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTheme } from '../design-system/theme';
 import { MODALS, PUSHED, TABS } from './routes';
-import { AS_MODAL, AS_PUSHED, Coverable } from './presentation';
+import { Coverable, OPTIONS } from './presentation';
 import { ScreenData } from './ScreenData';
 import { TabBar } from './TabBar';
 import { useWarmUp } from './useWarmUp';
@@ -37,7 +37,7 @@ function TabStack({ route }) {
         name={`${route.name}Home`}
         getComponent={TABS[route.name].load}
       />
-      {screensOf(PUSHED, AS_PUSHED)}
+      {screensOf(PUSHED, OPTIONS.pushed)}
     </Stack.Navigator>
   );
 }
@@ -71,7 +71,7 @@ export function Navigation() {
     <NavigationContainer theme={theme} documentTitle={KEEP_TITLE}>
       <Stack.Navigator screenOptions={NO_HEADER} screenLayout={screenLayout}>
         <Stack.Screen name="Tabs" component={Tabs} />
-        {screensOf(MODALS, AS_MODAL)}
+        {screensOf(MODALS, OPTIONS.modal)}
       </Stack.Navigator>
     </NavigationContainer>
   );

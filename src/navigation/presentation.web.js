@@ -3,8 +3,8 @@ import { useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 // The stack would hide a covered screen with display: none, which costs it its layout.
-export const AS_PUSHED = { presentation: 'transparentModal' };
-export const AS_MODAL = { ...AS_PUSHED };
+const SEE_THROUGH = { presentation: 'transparentModal' };
+export const OPTIONS = { pushed: SEE_THROUGH, modal: SEE_THROUGH };
 
 const styles = StyleSheet.create({
   shown: { flex: 1, contain: 'strict' },

@@ -1,8 +1,5 @@
-import { StyleSheet } from 'react-native';
 import { RowGroup, Section } from '../../design-system/Card';
 import { Row } from '../../design-system/Row';
-import { Text } from '../../design-system/Text';
-import { space } from '../../design-system/tokens';
 import { useOnce } from '../../hooks/useOnce';
 import { formatTime, wordsOf } from '../../i18n';
 import { exportBackup } from '../../store/backupActions';
@@ -11,8 +8,6 @@ import { importBackup, swapBack } from './backupPrompts';
 
 const t = wordsOf('settings');
 
-const styles = StyleSheet.create({ footnote: { paddingHorizontal: space.xs } });
-
 export function BackupSection() {
   const backedUpAt = useStore(state => state.device.backedUpAt);
   const replacedAt = useStore(state => state.device.replacedAt);
@@ -20,7 +15,14 @@ export function BackupSection() {
   const onImport = useOnce(importBackup);
   const onSwap = useOnce(swapBack);
   return (
-    <Section title={t('backup.title')}>
+    <Section
+      title={t('backup.title')}
+      footnote={
+        backedUpAt
+          ? t('backup.last', { time: formatTime(backedUpAt) })
+          : t('backup.never')
+      }
+    >
       <RowGroup>
         <Row
           icon="share-outline"
@@ -41,11 +43,6 @@ export function BackupSection() {
           />
         )}
       </RowGroup>
-      <Text variant="caption" tone="muted" style={styles.footnote}>
-        {backedUpAt
-          ? t('backup.last', { time: formatTime(backedUpAt) })
-          : t('backup.never')}
-      </Text>
     </Section>
   );
 }

@@ -11,7 +11,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     alignItems: 'flex-end',
-    columnGap: space.xs,
+    columnGap: space.sm,
   },
   name: { flexGrow: 1 },
   figure: { minWidth: '20%', textAlign: 'right', ...tabular },

@@ -1,5 +1,9 @@
 import { Button } from '../../design-system/Button';
-import { closeSheet, openSheet } from '../../design-system/sheet/sheets';
+import {
+  closeSheet,
+  openSheet,
+  useDismissGuard,
+} from '../../design-system/sheet/sheets';
 import { TextField } from '../../design-system/TextField';
 import { bagSchema, fieldProblems } from '../../domain/schema';
 import { useForm } from '../../hooks/useForm';
@@ -8,6 +12,7 @@ import { addBag, renameBag } from '../../store/bagActions';
 
 function BagNameForm({ name, save }) {
   const form = useForm({ name }, values => fieldProblems(bagSchema, values));
+  useDismissGuard(form.isChanged);
   const submit = () => form.submit(values => save(values.name), closeSheet);
   return (
     <>

@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
 
 function Flights({ discs, isWorn }) {
   const { surface } = useTheme();
-  const isCramped = useIsCramped(300);
+  const isCramped = useIsCramped();
   const mirrored = useData(isMirrored);
   const lines = discs.map((disc, at) => ({
     key: disc.id,

@@ -4,7 +4,7 @@ import { stabilityOf } from '../../domain/flight';
 import { twinNumberOf } from '../../domain/twins';
 import { currentData } from '../../hooks/useData';
 import { t } from '../../i18n';
-import { numberedName, spokenFlight } from '../discs/discWords';
+import { flightFigures, numberedName } from '../discs/discWords';
 
 const MOST_LISTED = 3;
 
@@ -34,6 +34,11 @@ export function labelTexts(discs) {
     names.join(', '),
     t('chart:plus', { name: names[0], count: discs.length - 1 }),
   ];
+}
+
+function spokenFlight(disc) {
+  const [speed, glide, turn, fade] = flightFigures(disc);
+  return t('discs:spokenFlight', { speed, glide, turn, fade });
 }
 
 /** "3 discs, speed 11 to 12, overstable" */

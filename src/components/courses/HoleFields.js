@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsCramped } from '../../design-system/room';
 import { TextField } from '../../design-system/TextField';
 import { space } from '../../design-system/tokens';
 import { HOLE_INPUTS, holeProblem } from '../../domain/courseForm';
@@ -32,14 +33,15 @@ function HoleField({ hole, name, units, ...props }) {
 
 export function HoleFields({ hole }) {
   const units = useSetting('units');
+  const isStacked = useIsCramped(220);
   const number = { hole, keyboardType: 'number-pad', selectTextOnFocus: true };
   return (
     <View style={styles.fields}>
-      <View style={styles.pair}>
-        <View style={styles.half}>
+      <View style={isStacked ? styles.fields : styles.pair}>
+        <View style={!isStacked && styles.half}>
           <HoleField name="par" {...number} />
         </View>
-        <View style={styles.half}>
+        <View style={!isStacked && styles.half}>
           <HoleField name="distance" units={units} {...number} />
         </View>
       </View>

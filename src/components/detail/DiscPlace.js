@@ -26,7 +26,7 @@ export function DiscPlace({ disc }) {
   return (
     <Row
       title={place}
-      label={t('detail.moveFrom', { place })}
+      label={`${place}, ${MOVE.label}`}
       onPress={() => MOVE.run([disc])}
     >
       <Text variant="strong" tone="accent">

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Announcement } from '../../design-system/Announcement';
 import { Card } from '../../design-system/Card';
+import { useIsCramped } from '../../design-system/room';
 import { Text } from '../../design-system/Text';
 import { t } from '../../i18n';
 import { DiscLine } from '../discs/DiscLine';
@@ -10,12 +11,14 @@ const ROW_HEIGHT = 68;
 
 const styles = StyleSheet.create({
   slot: { justifyContent: 'center' },
-  hint: { textAlign: 'center' },
+  centered: { textAlign: 'center' },
 });
 
 /** The chosen disc's card. Its place never shrinks, so the tray holds still between rolls. */
 export function Reveal({ disc, name, hint, onOpen }) {
   const [minHeight, setMinHeight] = useState(ROW_HEIGHT);
+  // With the largest text, a whole row would leave the die no room.
+  const isTight = useIsCramped(220);
   return (
     <View
       style={[styles.slot, { minHeight }]}
@@ -24,12 +27,17 @@ export function Reveal({ disc, name, hint, onOpen }) {
       }
     >
       {hint ? (
-        <Text variant="caption" tone="muted" style={styles.hint}>
+        <Text variant="caption" tone="muted" style={styles.centered}>
           {hint}
         </Text>
       ) : null}
       <Announcement text={disc && t('dice:chosen', { name })}>
-        {disc && (
+        {disc && isTight && (
+          <Text variant="strong" numberOfLines={2} style={styles.centered}>
+            {name}
+          </Text>
+        )}
+        {disc && !isTight && (
           <Card>
             <DiscLine disc={disc} onPress={onOpen} />
           </Card>

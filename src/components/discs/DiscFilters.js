@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../design-system/Button';
 import { Chip } from '../../design-system/Chip';
+import { useIsCramped } from '../../design-system/room';
 import { choose } from '../../design-system/sheet/prompts';
 import {
   DISC_TYPES,
@@ -23,6 +24,8 @@ const styles = StyleSheet.create({
 });
 
 export function DiscFilters({ filters, onChange, sort, onSort }) {
+  const isCramped = useIsCramped();
+
   async function chooseFilter(name, values) {
     const value = await choose({
       title: t(`collection.filter.${name}`),
@@ -64,7 +67,7 @@ export function DiscFilters({ filters, onChange, sort, onSort }) {
               label={
                 value ? t('collection.filterSet', { filter, value }) : filter
               }
-              icon="chevron-down"
+              icon={isCramped ? undefined : 'chevron-down'}
               active={Boolean(value)}
               onPress={() => chooseFilter(name, values)}
             />

@@ -55,6 +55,11 @@ export const DiscLine = memo(function DiscLine({
   const styles = useStyles();
   const wearBar = useWearBarStyles();
   const isCramped = useIsCramped(370);
+  // With the largest text, a long word needs the room beside it.
+  const isTight = useIsCramped(200);
+  const glyph = !action && selected === undefined && (
+    <FlightGlyph disc={disc} />
+  );
   const name = numberedName(
     disc,
     useData(data => twinNumberOf(data.discs, disc)),
@@ -66,10 +71,7 @@ export const DiscLine = memo(function DiscLine({
 
   return (
     <Touchable
-      label={rowSentence(disc, {
-        name: action ? `${name}, ${action.label}` : name,
-        details,
-      })}
+      label={rowSentence(disc, { name, details, action: action?.label })}
       selected={selected}
       onPress={() => onPress(disc)}
       onLongPress={onLongPress && (() => onLongPress(disc))}
@@ -80,7 +82,7 @@ export const DiscLine = memo(function DiscLine({
       ]}
       {...props}
     >
-      <DiscSwatch color={disc.color} />
+      <DiscSwatch color={disc.color} size={isTight ? 14 : undefined} />
       <View style={styles.body}>
         <Text variant="strong">
           {name}
@@ -94,10 +96,11 @@ export const DiscLine = memo(function DiscLine({
           >
             <View style={[wearBar.fill, { width: `${disc.wear * 10}%` }]} />
           </View>
+          {isTight && glyph}
         </View>
       </View>
       {action && <Icon name={action.icon} size={26} tone="accent" />}
-      {!action && selected === undefined && <FlightGlyph disc={disc} />}
+      {!isTight && glyph}
       {selected !== undefined && (
         <Icon
           name={selected ? 'checkmark-circle' : 'ellipse-outline'}

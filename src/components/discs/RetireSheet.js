@@ -2,7 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../../design-system/Button';
 import { useIsCramped } from '../../design-system/room';
 import { Segmented } from '../../design-system/Segmented';
-import { closeSheet, openSheet } from '../../design-system/sheet/sheets';
+import {
+  closeSheet,
+  openSheet,
+  useDismissGuard,
+} from '../../design-system/sheet/sheets';
 import { FieldError, TextField } from '../../design-system/TextField';
 import { space } from '../../design-system/tokens';
 import { addDays, isDay, localDay } from '../../domain/dates';
@@ -31,6 +35,7 @@ function RetireForm({ ids, onDone }) {
   const form = useForm({ reason: null, day: today, note: '' }, values =>
     retirementProblems(values, today),
   );
+  useDismissGuard(form.values.note.trim() !== '');
   const { reason, day } = form.values;
   const stepDay = days =>
     form.set({ day: isDay(day) ? addDays(day, days) : today });

@@ -4,7 +4,10 @@ import { formatNumber } from '../../domain/numbers';
 import { FLIGHT_FIELDS } from '../../domain/vocabulary';
 import { formatDay, t } from '../../i18n';
 
-export const joinDetails = parts => parts.filter(Boolean).join(' · ');
+// A line never starts with the dot.
+const DOT = '\u00a0· ';
+
+export const joinDetails = parts => parts.filter(Boolean).join(DOT);
 
 export const numberedName = (disc, twinNumber) =>
   twinNumber ? `${disc.name} #${twinNumber}` : disc.name;
@@ -14,11 +17,6 @@ export const weightOf = disc =>
 
 export const flightFigures = disc =>
   FLIGHT_FIELDS.map(field => formatNumber(disc[field]));
-
-export function spokenFlight(disc) {
-  const [speed, glide, turn, fade] = flightFigures(disc);
-  return t('discs:spokenFlight', { speed, glide, turn, fade });
-}
 
 /** Its bag or the shelf; for a retired disc, the day it left. */
 export function placeOf(disc, bagName) {
@@ -40,15 +38,16 @@ export function rowDetails(disc, place) {
   ]);
 }
 
-/** A whole row as one sentence, for screen readers. */
-export function rowSentence(disc, { name, details }) {
+/** A whole row as one sentence. It starts with what the row shows, so that voice control finds it. */
+export function rowSentence(disc, { name, details, action }) {
   const { word, name: color } = colorOf(disc.color);
   return [
     name,
-    !word && color,
-    details.replaceAll(' · ', ', '),
-    spokenFlight(disc),
+    details.replaceAll(DOT, ', '),
+    ...flightFigures(disc),
     t(`discs:stability.${stabilityOf(disc)}`).toLowerCase(),
+    !word && color,
+    action,
     t('discs:spokenWear', { wear: disc.wear }),
   ]
     .filter(Boolean)

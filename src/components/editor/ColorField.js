@@ -4,6 +4,7 @@ import { IconButton } from '../../design-system/Button';
 import { Section } from '../../design-system/Card';
 import { Icon } from '../../design-system/Icon';
 import { Input } from '../../design-system/Input';
+import { useIsCramped } from '../../design-system/room';
 import { FieldError } from '../../design-system/TextField';
 import { space, TOUCH } from '../../design-system/tokens';
 import { Touchable } from '../../design-system/Touchable';
@@ -22,6 +23,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  fourAcross: { flexBasis: '25%' },
   own: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   word: { flex: 1, minWidth: 0 },
 });
@@ -32,6 +34,7 @@ export const ColorField = memo(function ColorField({
   onChangeText: setColor,
   ref,
 }) {
+  const isNarrow = useIsCramped(8 * TOUCH + 2 * space.md);
   const isSwatch = Object.values(PALETTE).includes(value);
   return (
     <Section title={t('field.color')}>
@@ -47,7 +50,7 @@ export const ColorField = memo(function ColorField({
             label={t(`editor.colorName.${name}`)}
             aria-checked={color === value}
             onPress={() => setColor(color === value ? '' : color)}
-            style={styles.swatch}
+            style={[styles.swatch, isNarrow && styles.fourAcross]}
           >
             <DiscSwatch color={color} size={36}>
               {color === value && (

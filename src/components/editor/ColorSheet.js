@@ -24,6 +24,7 @@ function ColorChooser({ initial, onChoose }) {
       <ColorPicker
         value={initial}
         sliderThickness={44}
+        boundedThumb
         thumbSize={36}
         onCompleteJS={({ hex }) => setColor(hex.slice(0, 7))}
         style={styles.picker}

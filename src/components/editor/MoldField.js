@@ -8,7 +8,7 @@ import { suggestMolds } from '../../domain/catalogue';
 import { moldFill } from '../../domain/discForm';
 import { useData } from '../../hooks/useData';
 import { wordsOf } from '../../i18n';
-import { flightFigures, spokenFlight } from '../discs/discWords';
+import { flightFigures } from '../discs/discWords';
 import { FlightTiles } from '../discs/FlightTiles';
 
 const t = wordsOf('discs');
@@ -55,7 +55,7 @@ export function MoldField({ form, isSuggesting, onSuggesting, autoFocus }) {
               key={`${mold.manufacturer}/${mold.mold}`}
               title={mold.mold}
               detail={mold.manufacturer}
-              label={[mold.mold, mold.manufacturer, spokenFlight(mold)]
+              label={[mold.mold, mold.manufacturer, ...flightFigures(mold)]
                 .filter(Boolean)
                 .join(', ')}
               onPress={() => pick(mold)}

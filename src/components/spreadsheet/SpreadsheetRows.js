@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Button } from '../../design-system/Button';
-import { RowGroup } from '../../design-system/Card';
+import { RowGroup, Section } from '../../design-system/Card';
 import { Row } from '../../design-system/Row';
 import { closeSheet, openSheet } from '../../design-system/sheet/sheets';
 import { Text } from '../../design-system/Text';
@@ -15,7 +15,7 @@ const t = wordsOf('spreadsheet');
 // The catalogue and the CSV parser load when a row is tapped.
 const actions = () => require('../../store/spreadsheetActions');
 
-/** The card of Settings that exports and imports spreadsheets. */
+/** The section of Settings that exports and imports spreadsheets. */
 export function SpreadsheetRows() {
   const navigation = useNavigation();
   const hasDiscs = useData(data => data.discs.length > 0);
@@ -51,23 +51,21 @@ export function SpreadsheetRows() {
   });
 
   return (
-    <RowGroup>
-      <Row
-        icon="share-outline"
-        label={t('export')}
-        title={t('export')}
-        detail={t(hasDiscs ? 'exportHint' : 'nothingToExport')}
-        disabled={!hasDiscs}
-        onPress={exportFile}
-      />
-      <Row
-        icon="grid-outline"
-        label={t('import')}
-        title={t('import')}
-        detail={t(isReading ? 'reading' : 'importHint')}
-        aria-busy={isReading}
-        onPress={importFile}
-      />
-    </RowGroup>
+    <Section title={t('section')} footnote={t(isReading ? 'reading' : 'hint')}>
+      <RowGroup>
+        <Row
+          icon="share-outline"
+          title={t('export')}
+          disabled={!hasDiscs}
+          onPress={exportFile}
+        />
+        <Row
+          icon="grid-outline"
+          title={t('import')}
+          aria-busy={isReading}
+          onPress={importFile}
+        />
+      </RowGroup>
+    </Section>
   );
 }

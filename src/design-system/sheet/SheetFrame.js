@@ -9,11 +9,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../i18n';
 import { IconButton } from '../Button';
 import { holdFocus } from '../focus';
+import { useIsCramped } from '../room';
 import { Heading } from '../Text';
 import { makeStyles } from '../theme';
 import { COLUMN, space } from '../tokens';
 import { useReducedMotion } from '../useReducedMotion';
-import { closeSheet } from './sheets';
+import { ConfirmButtons } from './prompts';
+import { closeSheet, dismissSheet, keepEditing, useSheet } from './sheets';
 import { useDragDown } from './useDragDown';
 
 const slide = keyframes => ({
@@ -44,6 +46,8 @@ const useStyles = makeStyles(theme => ({
   panel: {
     flexShrink: 1,
     backgroundColor: theme.background,
+    borderTopWidth: 1,
+    borderColor: theme.line,
     borderTopLeftRadius: 20,
     borderTopRightRadius: 20,
   },
@@ -65,15 +69,42 @@ const useStyles = makeStyles(theme => ({
     paddingBottom: space.sm,
   },
   title: { flex: 1, outlineWidth: 0, outlineStyle: 'solid' },
-  content: { paddingHorizontal: space.md, gap: 12 },
+  content: { paddingHorizontal: space.md },
+  parts: { gap: 12 },
+  setAside: { display: 'none' },
 }));
 
-function Panel({ sheet: { title, content }, isOpen, isStill }) {
+function Panel({ sheet, isOpen, isStill }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const isAsking = useSheet(state => state.isAsking);
+  const title = isAsking ? t('discard.title') : sheet.title;
+  // A large title scrolls with the rest, or it would leave that no room.
+  const isCramped = useIsCramped(260);
   const heading = useRef(null);
-  useEffect(() => (isOpen ? holdFocus(heading.current) : undefined), [isOpen]);
+  useEffect(
+    () => (isOpen ? holdFocus(heading.current) : undefined),
+    [isOpen, isAsking],
+  );
   const [shown, leaving] = isStill ? [null, styles.gone] : [RISING, SINKING];
+  const header = (
+    <View style={styles.header}>
+      <Heading
+        ref={heading}
+        tabIndex={-1}
+        variant="heading"
+        style={styles.title}
+      >
+        {title}
+      </Heading>
+      <IconButton
+        label={t('close')}
+        icon="close"
+        tone="muted"
+        onPress={dismissSheet}
+      />
+    </View>
+  );
 
   return (
     <Animated.View
@@ -82,32 +113,28 @@ function Panel({ sheet: { title, content }, isOpen, isStill }) {
       aria-modal={isOpen}
       aria-hidden={!isOpen}
       inert={!isOpen}
-      onAccessibilityEscape={closeSheet}
+      onAccessibilityEscape={dismissSheet}
       style={[styles.panel, isOpen ? shown : leaving]}
     >
       <View style={styles.handle} />
-      <View style={styles.header}>
-        <Heading
-          ref={heading}
-          tabIndex={-1}
-          variant="heading"
-          style={styles.title}
-        >
-          {title}
-        </Heading>
-        <IconButton
-          label={t('close')}
-          icon="close"
-          tone="muted"
-          onPress={closeSheet}
-        />
-      </View>
+      {!isCramped && header}
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
       >
+        {isCramped && header}
         <View style={[styles.content, { paddingBottom: bottom + space.md }]}>
-          {content}
+          <View style={isAsking ? styles.setAside : styles.parts}>
+            {sheet.content}
+          </View>
+          {isAsking && (
+            <ConfirmButtons
+              action={t('discard.confirm')}
+              cancel={t('discard.keep')}
+              onAction={closeSheet}
+              onCancel={keepEditing}
+            />
+          )}
         </View>
       </ScrollView>
     </Animated.View>
@@ -119,7 +146,7 @@ export function SheetFrame({ sheet, isOpen }) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const isStill = useReducedMotion();
-  const drag = useDragDown(sheet, closeSheet);
+  const drag = useDragDown(sheet, dismissSheet);
 
   return (
     <GestureHandlerRootView
@@ -134,7 +161,7 @@ export function SheetFrame({ sheet, isOpen }) {
           aria-hidden
           accessible={false}
           tabIndex={-1}
-          onPress={closeSheet}
+          onPress={dismissSheet}
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { onBackPress } from '../backPress';
-import { closeSheet, useSheet } from './sheets';
+import { dismissSheet, useSheet } from './sheets';
 
 const LEAVING_MS = 220;
 const styles = StyleSheet.create({ app: { flex: 1 } });
@@ -12,7 +12,7 @@ export function SheetHost({ children }) {
 
   useEffect(() => {
     if (!sheet) return undefined;
-    if (isOpen) return onBackPress(closeSheet);
+    if (isOpen) return onBackPress(dismissSheet);
     sheet.returnFocus();
     const timer = setTimeout(
       () => useSheet.setState({ sheet: null }),

@@ -15,20 +15,26 @@ const ask = (title, build) =>
     openSheet({ title, content: build(answer), onClose: resolve });
   });
 
+export function ConfirmButtons({ action, cancel, onAction, onCancel }) {
+  return (
+    <ButtonRow>
+      <Button grow label={cancel} onPress={onCancel} />
+      <Button grow kind="danger" label={action} onPress={onAction} />
+    </ButtonRow>
+  );
+}
+
 /** Asks before something permanent. `body` is text or an element. Resolves to true on `action`. */
 export const confirm = ({ title, body, action, cancel = t('cancel') }) =>
   ask(title, answer => (
     <>
       {typeof body === 'string' ? <Text>{body}</Text> : body}
-      <ButtonRow>
-        <Button grow label={cancel} onPress={closeSheet} />
-        <Button
-          grow
-          kind="danger"
-          label={action}
-          onPress={() => answer(true)}
-        />
-      </ButtonRow>
+      <ConfirmButtons
+        action={action}
+        cancel={cancel}
+        onAction={() => answer(true)}
+        onCancel={closeSheet}
+      />
     </>
   ));
 

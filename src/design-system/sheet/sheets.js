@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 import { rememberFocus } from '../focus';
@@ -8,6 +9,7 @@ export const useSheet = create(() => ({
   sheet: null,
   isOpen: false,
   hasFrame: false,
+  isAsking: false,
 }));
 
 /** Mounts the frame that all sheets share, ahead of the first one. */
@@ -29,6 +31,7 @@ export function openSheet({ title, content, onClose }) {
     sheet: { key: count, title, content, onClose, returnFocus },
     isOpen: true,
     hasFrame: true,
+    isAsking: false,
   });
 }
 
@@ -38,4 +41,28 @@ export function closeSheet() {
   Keyboard.dismiss();
   useSheet.setState({ isOpen: false });
   sheet.onClose?.();
+}
+
+let hasTypedText = false;
+
+/** For a form in a sheet: while `isTyped`, dismissing the sheet asks first. */
+export function useDismissGuard(isTyped) {
+  useEffect(() => {
+    hasTypedText = isTyped;
+    return () => {
+      hasTypedText = false;
+    };
+  }, [isTyped]);
+}
+
+export const keepEditing = () => useSheet.setState({ isAsking: false });
+
+/** The player's way out: Close, the scrim, a pull down or the back button. */
+export function dismissSheet() {
+  if (!hasTypedText) {
+    closeSheet();
+    return;
+  }
+  Keyboard.dismiss();
+  useSheet.setState(({ isAsking }) => ({ isAsking: !isAsking }));
 }

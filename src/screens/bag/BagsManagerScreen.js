@@ -9,6 +9,7 @@ import { Button, IconButton } from '../../design-system/Button';
 import { RowGroup } from '../../design-system/Card';
 import { EmptyState } from '../../design-system/EmptyState';
 import { Page } from '../../design-system/Page';
+import { useIsCramped } from '../../design-system/room';
 import { Row } from '../../design-system/Row';
 import { Screen, TopBar } from '../../design-system/Screen';
 import { countsByBag } from '../../domain/bags';
@@ -19,17 +20,25 @@ import { activateBag, deleteBag } from '../../store/bagActions';
 const DOUBLE_TAP_MS = 500;
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', paddingRight: 4 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingRight: 4,
+  },
   bag: { flex: 1 },
+  wholeLine: { width: '100%' },
 });
 
 function BagLine({ bag, onDelete }) {
   const { t } = useTranslation('bags');
+  const isCramped = useIsCramped(220);
   const count = useData(data => countsByBag(data.discs).get(bag.id) ?? 0);
   const isActive = useData(data => data.settings.activeBagId === bag.id);
   return (
     <View style={styles.line}>
-      <View style={styles.bag}>
+      <View style={isCramped ? styles.wholeLine : styles.bag}>
         <Row
           role="radio"
           aria-checked={isActive}

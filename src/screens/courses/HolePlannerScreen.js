@@ -1,14 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { HoleFields } from '../../components/courses/HoleFields';
+import { HoleSteps } from '../../components/courses/HoleSteps';
 import { PlanCard } from '../../components/courses/PlanCard';
 import { useWind, WindToggle } from '../../components/courses/WindToggle';
-import { Button, ButtonRow } from '../../design-system/Button';
 import { Later } from '../../design-system/Later';
 import { Page } from '../../design-system/Page';
 import { Screen, TopBar } from '../../design-system/Screen';
-import { makeStyles } from '../../design-system/theme';
-import { space } from '../../design-system/tokens';
 import { holesOf } from '../../domain/courses';
 import { findById } from '../../domain/data';
 import { WINDS } from '../../domain/vocabulary';
@@ -17,19 +14,9 @@ import { useShownRecord } from '../../hooks/useShownRecord';
 
 const FIRST_CARDS = 2;
 
-const useStyles = makeStyles(theme => ({
-  steps: {
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    borderTopWidth: 1,
-    borderColor: theme.line,
-  },
-}));
-
 /** Plans the hole `id`. Today's card comes first, unless it was opened for another `wind`. */
 export function HolePlannerScreen({ navigation, route: { params } }) {
   const { t } = useTranslation('courses');
-  const styles = useStyles();
   const hole = useShownRecord('holes', params.id);
   const course = useData(data => findById(data.courses, hole?.courseId));
   const holes = useData(data => holesOf(data, hole?.courseId));
@@ -46,11 +33,6 @@ export function HolePlannerScreen({ navigation, route: { params } }) {
     />
   ));
   const show = ({ id }) => navigation.setParams({ id, wind: undefined });
-  const stepTo = number => ({
-    grow: true,
-    disabled: !holes[number - 1],
-    onPress: () => show(holes[number - 1]),
-  });
 
   return (
     <Screen>
@@ -67,16 +49,11 @@ export function HolePlannerScreen({ navigation, route: { params } }) {
         {cards.slice(0, FIRST_CARDS)}
         <Later>{cards.slice(FIRST_CARDS)}</Later>
       </Page>
-      <View style={styles.steps}>
-        <ButtonRow>
-          <Button label={t('hole.previous')} {...stepTo(hole.number - 1)} />
-          <Button
-            kind="primary"
-            label={t('hole.next')}
-            {...stepTo(hole.number + 1)}
-          />
-        </ButtonRow>
-      </View>
+      <HoleSteps
+        previous={holes[hole.number - 2]}
+        next={holes[hole.number]}
+        onStep={show}
+      />
     </Screen>
   );
 }

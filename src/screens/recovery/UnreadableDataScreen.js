@@ -1,9 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { importBackup } from '../../components/backup/backupPrompts';
 import { Button } from '../../design-system/Button';
-import { EmptyState } from '../../design-system/EmptyState';
-import { Page } from '../../design-system/Page';
-import { Screen } from '../../design-system/Screen';
 import { confirm } from '../../design-system/sheet/prompts';
 import { EMPTY_DATA } from '../../domain/data';
 import { Problem } from '../../domain/problem';
@@ -13,6 +10,7 @@ import { describeProblem } from '../../i18n';
 import { saveRawData } from '../../store/fileActions';
 import { replaceAllData } from '../../store/settingsActions';
 import { reload, useStore } from '../../store/store';
+import { RecoveryPage } from './RecoveryPage';
 
 function kindOf(fault) {
   if (!(fault instanceof Problem)) return 'failed';
@@ -37,24 +35,18 @@ export function UnreadableDataScreen() {
   }
 
   return (
-    <Screen modal>
-      <Page>
-        <EmptyState
-          isScreen
-          icon="warning-outline"
-          title={t(`unreadable.${kind}`)}
-          detail={cause + t('unreadable.untouched')}
-        >
-          <Button kind="primary" label={t('tryAgain')} onPress={reload} />
-          <Button label={t('unreadable.saveRaw')} onPress={saveRawData} />
-          <Button label={t('settings:backup.import')} onPress={onImport} />
-          <Button
-            kind="danger"
-            label={t('unreadable.startEmpty')}
-            onPress={startEmpty}
-          />
-        </EmptyState>
-      </Page>
-    </Screen>
+    <RecoveryPage
+      title={t(`unreadable.${kind}`)}
+      detail={cause + t('unreadable.untouched')}
+      onRetry={reload}
+    >
+      <Button label={t('unreadable.saveRaw')} onPress={saveRawData} />
+      <Button label={t('settings:backup.import')} onPress={onImport} />
+      <Button
+        kind="danger"
+        label={t('unreadable.startEmpty')}
+        onPress={startEmpty}
+      />
+    </RecoveryPage>
   );
 }

@@ -1,0 +1,149 @@
+import { playerData } from '../__tests__/support/samples';
+import { chooseFile, downloadJson } from './support/files';
+import { expect, test } from './support/test';
+
+const MOST_TABS = 80;
+
+/** Reaches a control with the Tab key alone, and presses `key` on it. */
+const keysOf =
+  (page, player) =>
+  async (name, role, key = 'Enter') => {
+    const control = player.control(name, role);
+    await control.waitFor();
+    const hasFocus = () =>
+      control.evaluate(element => element === document.activeElement);
+    for (let tabs = 0; tabs < MOST_TABS && !(await hasFocus()); tabs += 1)
+      await page.keyboard.press('Tab');
+    await expect(control).toBeFocused();
+    await page.keyboard.press(key);
+  };
+
+test('by keyboard alone, a disc is added, worn, retired and restored', async ({
+  page,
+  player,
+}) => {
+  const press = keysOf(page, player);
+  await player.launch();
+  await press('Add disc');
+  await expect(player.field('Mold')).toBeFocused();
+  await page.keyboard.type('dest');
+  await press(/^Destroyer/);
+  await press('Save');
+  await press(/^Destroyer.*wear 1 of 10$/);
+  await press('Increase wear', 'button', 'Space');
+  await press('Retire');
+  await press('Lost', 'radio', 'Space');
+  await expect(player.control('Lost', 'radio')).toBeChecked();
+  await press('Retire');
+  await expect(page.getByText('Your bag is empty')).toBeVisible();
+  await press('Collection', 'tab');
+  await press('Retired', 'radio');
+  await press(/^Destroyer/);
+  await press('Restore');
+  await press('Discs', 'radio');
+  await expect(player.rows).toHaveAccessibleName(/Shelf.*wear 2 of 10$/);
+});
+
+test('by keyboard alone, discs are selected and moved', async ({
+  page,
+  player,
+}) => {
+  const press = keysOf(page, player);
+  await player.launch(playerData());
+  await press('Select');
+  await press(/^Zone/, 'button', 'Space');
+  await press(/^Fuse/);
+  await press('Move');
+  await press('Woods', 'radio');
+  await expect(player.rows).toHaveCount(6);
+});
+
+test('a sheet takes focus, keeps it from the screen beneath, and gives it back', async ({
+  page,
+  player,
+}) => {
+  const press = keysOf(page, player);
+  const sheet = player.control('Active bag', 'dialog');
+  await player.launch(playerData());
+  for (const close of [
+    () => page.keyboard.press('Escape'),
+    () => press('Close'),
+  ]) {
+    await press('Tournament, switch bag');
+    await expect(sheet.getByRole('heading')).toBeFocused();
+    for (let tabs = 0; tabs < 8; tabs += 1) {
+      await page.keyboard.press('Tab');
+      await expect(
+        page.locator('#root :focus:not([role=dialog] *)'),
+      ).toHaveCount(0);
+    }
+    await close();
+    await expect(sheet).toBeHidden();
+    await expect(player.control('Tournament, switch bag')).toBeFocused();
+  }
+});
+
+test('by keyboard alone, a bag is made, a hole is planned and the die is rolled', async ({
+  page,
+  player,
+}) => {
+  const press = keysOf(page, player);
+  await player.launch(playerData());
+  await press('Tournament, switch bag');
+  await press('Manage bags');
+  await press('New bag');
+  await expect(player.field('Bag name')).toBeFocused();
+  await page.keyboard.type('Winter');
+  await page.keyboard.press('Escape');
+  await press('Keep editing');
+  await press('Save');
+  await expect(player.control(/^Winter, 0 discs/, 'radio')).toBeVisible();
+
+  await press('Courses', 'tab');
+  await press('Add course');
+  await expect(player.field('Name')).toBeFocused();
+  await page.keyboard.type('Maple Ridge');
+  await press('Save');
+  await press(/^Maple Ridge/);
+  await press('Hole 2');
+  await press('Choose disc for headwind');
+  await press(/^Firebird/);
+  await press('Back');
+  await press('Headwind', 'radio');
+  await expect(player.control('Hole 2, Firebird')).toBeVisible();
+
+  await press('Dice', 'tab');
+  await press('Roll');
+  await press('Open disc');
+  await expect(player.control('Increase wear')).toBeVisible();
+});
+
+test('by keyboard alone, discs are searched, sorted, charted, exported and imported', async ({
+  page,
+  player,
+}) => {
+  const press = keysOf(page, player);
+  await player.launch(playerData());
+  await press('Collection', 'tab');
+  await press('Search name or mold', 'textbox', 'b');
+  await page.keyboard.type('ird');
+  await press('Sort');
+  await press(/^Wear/, 'radio');
+  await expect.poll(player.rowNames).toEqual(['Teebird', 'Firebird']);
+  await press('Chart');
+  await press(/^Firebird.*fairway driver$/);
+  await expect(player.control('Firebird', 'heading')).toBeVisible();
+
+  await press('Settings', 'tab');
+  const { json } = await downloadJson(page, () => press('Export backup'));
+  expect(json.discs).toHaveLength(13);
+  await chooseFile(page, () => press('Import spreadsheet'), {
+    name: 'discs.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from('Mold\nLuna\nHex'),
+  });
+  await press('Import 2 discs');
+  await expect(
+    page.getByRole('status').filter({ hasText: '2 discs' }),
+  ).toBeVisible();
+});

@@ -1,0 +1,56 @@
+import { expect, test } from './support/test';
+import { LEG_NAMES, tourData, walk } from './support/tour';
+
+const SETTLE_MS = 300;
+
+test.use({ viewport: { width: 320, height: 568 } });
+
+/** In the page: the words that run past the side of the screen, or of a box that clips them. */
+function clippedWords() {
+  const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  const range = document.createRange();
+  const clipped = [];
+  while (walker.nextNode()) {
+    const text = walker.currentNode;
+    const shown = text.parentElement;
+    const endsInDots = getComputedStyle(shown).textOverflow === 'ellipsis';
+    range.selectNode(text);
+    const words = range.getBoundingClientRect();
+    const isOnScreen =
+      words.width > 0 && words.bottom > 0 && words.top < window.innerHeight;
+    if (
+      isOnScreen &&
+      !endsInDots &&
+      shown.checkVisibility({ visibilityProperty: true })
+    ) {
+      for (let box = shown; box; box = box.parentElement) {
+        const { left, right } = box.getBoundingClientRect();
+        const clips = getComputedStyle(box).overflowX !== 'visible';
+        if (clips && (words.left < left - 1 || words.right > right + 1))
+          clipped.push(text.data);
+      }
+    }
+  }
+  return clipped;
+}
+
+for (const leg of LEG_NAMES) {
+  test(`no words are clipped on a small phone with doubled text: ${leg}`, async ({
+    context,
+    page,
+    player,
+  }) => {
+    const devtools = await context.newCDPSession(page);
+    await devtools.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+    await player.launch(tourData());
+    await expect(player.text('Putters')).toHaveCSS('font-size', '26px');
+    await walk(leg, {
+      page,
+      player,
+      async stop(place) {
+        await page.waitForTimeout(SETTLE_MS);
+        expect.soft(await page.evaluate(clippedWords), place).toEqual([]);
+      },
+    });
+  });
+}
