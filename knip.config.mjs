@@ -22,8 +22,6 @@ export default {
   ignoreDependencies: [
     // Named in strings: by the web build, and by the react-native command.
     '@babel/plugin-transform-react-jsx',
-    'react-native-web',
-    'react-dom',
     '@react-native/community-cli-plugin',
     // Taken for Node's module of the same name.
     'buffer',

@@ -43,7 +43,7 @@ test('a gap is filled from the shelf in one tap, which can be undone', async ({
   const gap = player.control('No understable distance driver', 'heading');
   await player.launch(playerData());
   await player.tap('Chart');
-  await player.tap(/^Mamba, add to bag/);
+  await player.tap(/^Mamba, .*, add to bag/);
   await expect(dotsOf(player)).toHaveCount(9);
   await expect(gap).toBeHidden();
   await player.tap('Undo');
@@ -128,10 +128,18 @@ test('3,000 discs are all counted, and a heap is paged and searched', async ({
   await player.openTab('Collection');
   await player.tap('Chart');
   await dotsOf(player).first().waitFor();
-  const counts = await dotsOf(player).allTextContents();
+  const counts = await dotsOf(player).evaluateAll(dots =>
+    dots.map(dot => dot.ariaLabel.match(/^(\d+) discs,/)?.[1] ?? '1'),
+  );
   expect(counts.reduce((sum, count) => sum + Number(count), 0)).toBe(
     owned.length,
   );
+  expect(
+    await player
+      .control('Speed against stability', 'group')
+      .getByText(/^\d+$/)
+      .allTextContents(),
+  ).toEqual(expect.arrayContaining(counts));
 
   await player.tap(/^\d+ discs, speed 11 to 12, understable/);
   await expect(sheetRows(page)).toHaveCount(6);

@@ -72,7 +72,7 @@ for (const [hand, handOf] of Object.entries({
     await player.tap('Increase turn');
     await player.tap('Save');
     await expect(player.rows).toHaveAccessibleName(
-      /turn −4\.5, fade 1, understable/,
+      /7, 5, −4\.5, 1, understable/,
     );
   });
 
@@ -88,7 +88,7 @@ for (const [hand, handOf] of Object.entries({
     await player.tap('Use this color');
     await expect(player.field('Color')).toHaveValue(/^#[0-9A-F]{6}$/);
     await player.tap('Save');
-    await expect(player.rows).toHaveAccessibleName(/^Leopard, green,/);
+    await expect(player.rows).toHaveAccessibleName(/^Leopard, .*, green,/);
   });
 }
 

@@ -33,7 +33,10 @@ test('the first bag made is active, and a bag needs a name', async () => {
   await tap('New bag');
   await fill({ 'Bag name': 'Woods' });
   await tap('Save');
-  expect(bagLines()).toEqual(['League, 0 discs · Active', 'Woods, 0 discs']);
+  expect(bagLines()).toEqual([
+    'League, 0 discs\u00a0· Active',
+    'Woods, 0 discs',
+  ]);
 });
 
 test('the Bag follows the active bag and its new name', async () => {
@@ -56,7 +59,7 @@ test('Undo brings back a deleted bag, active and with its discs', async () => {
   expect(
     screen.getByText('Tournament deleted. Its 8 discs are on the shelf'),
   ).toBeVisible();
-  expect(bagLines()).toEqual(['Woods, 1 disc · Active']);
+  expect(bagLines()).toEqual(['Woods, 1 disc\u00a0· Active']);
   await tap('Undo');
   expect(await storedData(storage)).toEqual(data);
 });
@@ -67,7 +70,10 @@ test('failed writes change no bag, and keep a typed name', async () => {
   await pick(/^Woods/);
   expect(screen.getByText("Couldn't save. Try again")).toBeVisible();
   await tap('Delete Woods');
-  expect(bagLines()).toEqual(['Tournament, 8 discs · Active', 'Woods, 1 disc']);
+  expect(bagLines()).toEqual([
+    'Tournament, 8 discs\u00a0· Active',
+    'Woods, 1 disc',
+  ]);
 
   await tap('New bag');
   await fill({ 'Bag name': 'Glow round' });
@@ -82,7 +88,7 @@ test('a double tap does not delete the bag that moves up', async () => {
   await openManager(playerData());
   await tap('Delete Tournament');
   await tap('Delete Woods');
-  expect(bagLines()).toEqual(['Woods, 1 disc · Active']);
+  expect(bagLines()).toEqual(['Woods, 1 disc\u00a0· Active']);
   await settle(500);
   await tap('Delete Woods');
   expect(bagLines()).toEqual([]);

@@ -9,7 +9,7 @@ test('the chart fills a gap from the shelf, and a dot opens its disc', async () 
   await tap('Chart');
   expect(screen.getByText('No understable distance driver')).toBeVisible();
 
-  await tap(/^Mamba, add to bag/);
+  await tap(/^Mamba, .*, add to bag/);
   expect(screen.queryByText('No understable distance driver')).toBeNull();
   expect(discNamed(await storedData(storage), 'Mamba').bagId).toBe(
     data.settings.activeBagId,
