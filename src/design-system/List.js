@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ListCell } from './ListCell';
 import { space } from './tokens';
@@ -10,24 +10,36 @@ const styles = StyleSheet.create({
 });
 // A new sort or search starts from the top, and does not chase the row that was there.
 const NO_ANCHOR = { disabled: true };
-// Rows out of view are redrawn at each keystroke too, so there are few of them.
-const DRAW_AHEAD = 100;
+// Rows out of view are redrawn at each keystroke too, so at the top there is only one.
+const DRAW_AHEAD = { atTop: 20, scrolled: 150 };
 // The default lays out the first screenful two rows at a time.
 const FIRST_DRAW = { initialDrawBatchSize: 12 };
 // The list estimates a place for every row, which can wait until the first are drawn.
 const FIRST_ROWS = 30;
 
-/** A screen's scrolling body for any number of rows. `header`, `footer` and `empty` are elements. */
-export function List({ items, header, footer, empty, ...props }) {
-  const isWhole = useDeferredValue(true, items.length <= FIRST_ROWS);
+/**
+ * A screen's scrolling body for any number of rows. `header`, `footer` and `empty` are
+ * elements. It opens on its `firstRows`, and the rest follow a frame later.
+ */
+export function List({
+  items,
+  header,
+  footer,
+  empty,
+  firstRows = FIRST_ROWS,
+  ...props
+}) {
+  const isWhole = useDeferredValue(true, items.length <= firstRows);
+  const [isAtTop, setAtTop] = useState(true);
   return (
     <FlashList
-      data={isWhole ? items : items.slice(0, FIRST_ROWS)}
+      data={isWhole ? items : items.slice(0, firstRows)}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       ListEmptyComponent={empty}
       CellRendererComponent={ListCell}
-      drawDistance={DRAW_AHEAD}
+      drawDistance={isAtTop ? DRAW_AHEAD.atTop : DRAW_AHEAD.scrolled}
+      onScroll={event => setAtTop(event.nativeEvent.contentOffset.y <= 0)}
       overrideProps={FIRST_DRAW}
       maintainVisibleContentPosition={NO_ANCHOR}
       keyboardShouldPersistTaps="handled"
