@@ -103,21 +103,22 @@ const searchTextOf = memoize(disc => {
   return { title, all: `${title} ${fold(rest.join(' '))}` };
 });
 
+const searchTextsOf = memoize(discs => discs.map(searchTextOf));
+
 /** Words match in any order. Discs found by name or mold come before the others. */
 export function searchDiscs(discs, query) {
   const words = fold(query).split(/\s+/).filter(Boolean);
   if (!words.length) return discs;
   // Without its punctuation too, so that "md-3" finds an MD3.
-  const spellings = words.map(word => [word, squash(word) || word]);
+  const spellings = words.map(word => ({ word, plain: squash(word) || word }));
   const hasWords = text =>
     spellings.every(
-      ([word, plain]) =>
+      ({ word, plain }) =>
         text.includes(word) || (plain !== word && text.includes(plain)),
     );
   const [byTitle, others] = [[], []];
-  discs.forEach(disc => {
-    const { title, all } = searchTextOf(disc);
-    if (hasWords(all)) (hasWords(title) ? byTitle : others).push(disc);
+  searchTextsOf(discs).forEach(({ title, all }, at) => {
+    if (hasWords(all)) (hasWords(title) ? byTitle : others).push(discs[at]);
   });
   return byTitle.concat(others);
 }

@@ -22,10 +22,11 @@ export function useCollection() {
     () => (isRetiredView ? retiredOf(discs) : collectionOf(discs, sort)),
     [discs, isRetiredView, sort],
   );
-  const shown = useMemo(
-    () => searchDiscs(isRetiredView ? all : filterDiscs(all, filters), query),
-    [all, filters, isRetiredView, query],
+  const filtered = useMemo(
+    () => (isRetiredView ? all : filterDiscs(all, filters)),
+    [all, filters, isRetiredView],
   );
+  const shown = useMemo(() => searchDiscs(filtered, query), [filtered, query]);
 
   const setSort = collectionSort =>
     startTransition(async () => {

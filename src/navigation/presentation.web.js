@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useLayoutEffect, useRef } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 // The stack would hide a covered screen with display: none, which costs it its layout.
@@ -8,12 +8,17 @@ export const OPTIONS = { pushed: SEE_THROUGH, modal: SEE_THROUGH };
 
 const styles = StyleSheet.create({
   shown: { flex: 1, contain: 'strict' },
-  covered: { flex: 1, contain: 'strict', visibility: 'hidden' },
+  // A tab that is drawn ahead has yet to be laid out and measured.
+  ahead: { flex: 1, contain: 'strict', visibility: 'hidden' },
+  covered: { flex: 1, contain: 'strict', contentVisibility: 'hidden' },
 });
 
 /** Out of the keyboard's reach while covered; focus comes back to where it was. */
 export function Coverable({ children }) {
   const isShown = useIsFocused();
+  const [wasShown, setWasShown] = useState(isShown);
+  if (isShown && !wasShown) setWasShown(true);
+  const hidden = wasShown ? styles.covered : styles.ahead;
   const lastFocused = useRef();
   useLayoutEffect(() => {
     if (
@@ -31,7 +36,7 @@ export function Coverable({ children }) {
       onFocus={event => {
         lastFocused.current = event.target;
       }}
-      style={isShown ? styles.shown : styles.covered}
+      style={isShown ? styles.shown : hidden}
     >
       {children}
     </View>
