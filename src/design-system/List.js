@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ListCell } from './ListCell';
 import { space } from './tokens';
@@ -19,7 +19,8 @@ const FIRST_ROWS = 30;
 
 /**
  * A screen's scrolling body for any number of rows. `header`, `footer` and `empty` are
- * elements. It opens on its `firstRows`, and the rest follow a frame later.
+ * elements. It opens on its `firstRows`, and the rest follow a frame later. A new
+ * `subject` takes it back to the top.
  */
 export function List({
   items,
@@ -27,12 +28,21 @@ export function List({
   footer,
   empty,
   firstRows = FIRST_ROWS,
+  subject,
   ...props
 }) {
   const isWhole = useDeferredValue(true, items.length <= firstRows);
   const [isAtTop, setAtTop] = useState(true);
+  const list = useRef(null);
+  const shown = useRef(subject);
+  useLayoutEffect(() => {
+    if (shown.current !== subject)
+      list.current.scrollToTop({ animated: false });
+    shown.current = subject;
+  }, [subject]);
   return (
     <FlashList
+      ref={list}
       data={isWhole ? items : items.slice(0, firstRows)}
       ListHeaderComponent={header}
       ListFooterComponent={footer}

@@ -11,15 +11,16 @@ export const PLACEMENT_FIELDS = [
 
 /** `disc` with `placement` and no trace of its earlier one. */
 export function withPlacement(disc, placement) {
-  const { retiredNote, ...rest } = disc;
-  return {
-    ...rest,
+  const placed = {
+    ...disc,
     status: placement.status,
     bagId: placement.bagId ?? null,
     retiredReason: placement.retiredReason ?? null,
     retiredAt: placement.retiredAt ?? null,
-    ...(placement.retiredNote && { retiredNote: placement.retiredNote }),
   };
+  if (placement.retiredNote) placed.retiredNote = placement.retiredNote;
+  else delete placed.retiredNote;
+  return placed;
 }
 
 export const inBagOrOnShelf = bagId =>

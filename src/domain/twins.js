@@ -40,6 +40,7 @@ export const twinNumberOf = (discs, disc) =>
 
 /** Stores the numbers of the twins of `examples`, so that one leaving or joining shifts none. */
 export function pinTwinNumbers(discs, examples) {
+  if (!examples.length) return discs;
   const looks = new Set(examples.map(looksOf));
   return mapChanged(discs, disc => {
     if (!looks.has(looksOf(disc))) return disc;

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useLayoutEffect, useState } from 'react';
+import { ThemeLastIfHidden } from '../design-system/theme';
 import { SubscribeContext } from '../hooks/useData';
 import { useStore } from '../store/store';
 
@@ -34,5 +35,9 @@ export function ScreenData({ children }) {
     };
   }, [isFocused, tell]);
 
-  return <SubscribeContext value={subscribe}>{children}</SubscribeContext>;
+  return (
+    <SubscribeContext value={subscribe}>
+      <ThemeLastIfHidden isHidden={!isFocused}>{children}</ThemeLastIfHidden>
+    </SubscribeContext>
+  );
 }

@@ -77,7 +77,7 @@ export function BagScreen({ navigation }) {
         <DiscChart key={bag.id} discs={discs} bagId={bag.id} />
       ) : (
         <ManagedDiscList
-          key={bag?.id}
+          subject={bag?.id}
           sections={sections}
           selection={selection}
           footer={
