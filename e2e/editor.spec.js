@@ -47,6 +47,25 @@ test('the Turn slider stands at what is typed, be it 0 or negative', async ({
   }
 });
 
+test('typing replaces a number, however late timers fire', async ({
+  page,
+  player,
+}) => {
+  await page.evaluate(() => {
+    const { setTimeout } = window;
+    window.setTimeout = (run, ms = 0, ...args) =>
+      setTimeout(run, ms + 150, ...args);
+  });
+  for (const [touch, name, text] of [
+    ['click', 'Speed', '12'],
+    ['tap', 'Glide', '4.5'],
+  ]) {
+    await player.field(name)[touch]();
+    await page.keyboard.type(text, { delay: 200 });
+    await expect(player.field(name)).toHaveValue(text);
+  }
+});
+
 for (const [hand, handOf] of Object.entries({
   mouse: mouseOf,
   finger: fingerOf,

@@ -9,6 +9,7 @@ import {
 import './reactNative.css';
 
 export * from 'react-native-web';
+export { TextInput } from './TextInput';
 
 const BARE_PROPS = new Set([
   'children',
