@@ -15,11 +15,11 @@ const DRAW_AHEAD = { atTop: 20, scrolled: 150 };
 // The default lays out the first screenful two rows at a time.
 const FIRST_DRAW = { initialDrawBatchSize: 12 };
 // The list estimates a place for every row, which can wait until the first are drawn.
-const FIRST_ROWS = 30;
+const OPENING_ROWS = 30;
 
 /**
  * A screen's scrolling body for any number of rows. `header`, `footer` and `empty` are
- * elements. It opens on its `firstRows`, and the rest follow a frame later. A new
+ * elements. It opens on its `openingRows`, and the rest follow a frame later. A new
  * `subject` takes it back to the top.
  */
 export function List({
@@ -27,12 +27,12 @@ export function List({
   header,
   footer,
   empty,
-  firstRows = FIRST_ROWS,
+  openingRows = OPENING_ROWS,
   subject,
   ...props
 }) {
-  const isWhole = useDeferredValue(true, items.length <= firstRows);
   const [isAtTop, setAtTop] = useState(true);
+  const isWhole = useDeferredValue(true, items.length <= openingRows);
   const list = useRef(null);
   const shown = useRef(subject);
   useLayoutEffect(() => {
@@ -43,7 +43,7 @@ export function List({
   return (
     <FlashList
       ref={list}
-      data={isWhole ? items : items.slice(0, firstRows)}
+      data={isWhole ? items : items.slice(0, openingRows)}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       ListEmptyComponent={empty}

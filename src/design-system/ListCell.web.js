@@ -1,8 +1,7 @@
 import { useLayoutEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 // A row that has not changed is then not painted again.
-const styles = StyleSheet.create({ cell: { contain: 'content' } });
+const CONTAINED = { display: 'flex', contain: 'content' };
 
 /** The list needs only a cell's size. The usual onLayout also walks every ancestor for its place. */
 export function ListCell({ ref, onLayout, style, children }) {
@@ -21,8 +20,8 @@ export function ListCell({ ref, onLayout, style, children }) {
     };
   }, [ref, onLayout]);
   return (
-    <View ref={ref} style={[styles.cell, style]}>
+    <div ref={ref} style={{ ...style, ...CONTAINED }}>
       {children}
-    </View>
+    </div>
   );
 }

@@ -37,11 +37,7 @@ const Cell = memo(function Cell({
       .find(command => command.name === event.nativeEvent.actionName)
       ?.run([disc]);
   return (
-    <CardSlice
-      isFirst={isFirst}
-      isLast={isLast}
-      onStartShouldSetResponderCapture={swipe && (() => swipe.noteTouch(disc))}
-    >
+    <CardSlice isFirst={isFirst} isLast={isLast}>
       <DiscLine
         disc={disc}
         accessibilityActions={commands?.map(({ name, label }) => ({
@@ -49,6 +45,9 @@ const Cell = memo(function Cell({
           label,
         }))}
         onAccessibilityAction={commands && runCommand}
+        onStartShouldSetResponderCapture={
+          swipe && (() => swipe.noteTouch(disc))
+        }
         {...rowProps}
       />
       {isSwiped && <SwipeCommands disc={disc} onChosen={swipe.close} />}

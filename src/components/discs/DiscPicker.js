@@ -4,7 +4,7 @@ import { DiscList } from './DiscList';
 import { DiscSearch, NoMatches } from './DiscSearch';
 
 // A picker slides up, so its top is all that shows at first.
-const FIRST_ROWS = 4;
+const OPENING_ROWS = 3;
 
 /** A DiscList under a search field. `empty` shows when there is nothing to search. */
 export function DiscPicker({ sections, empty, ...listProps }) {
@@ -23,7 +23,7 @@ export function DiscPicker({ sections, empty, ...listProps }) {
   return (
     <DiscList
       showPlace
-      firstRows={FIRST_ROWS}
+      openingRows={OPENING_ROWS}
       sections={found}
       header={
         hasDiscs ? <DiscSearch query={query} onChange={setQuery} /> : undefined
