@@ -80,6 +80,7 @@ test('overlapping discs are compared in one drawing, new or worn', async ({
 }) => {
   await player.launch(drivers());
   await player.tap('Chart');
+  await dotsOf(player).first().waitFor();
   await player.tap(
     'Compare 3 similar overstable distance drivers: Wraith, Beaten, Fresh',
   );

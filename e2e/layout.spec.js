@@ -34,16 +34,29 @@ function clippedWords() {
   return clipped;
 }
 
+test.beforeEach(async ({ context, page, player }) => {
+  const devtools = await context.newCDPSession(page);
+  await devtools.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  await player.launch(tourData());
+  await expect(player.text('Putters')).toHaveCSS('font-size', '26px');
+});
+
+test('a field at the foot of a small phone rises to show its error', async ({
+  page,
+  player,
+}) => {
+  await player.tap(/^Putting Aviar/);
+  await player.tap('Edit');
+  await player.fill({ Speed: '16' });
+  await player.tap('Save');
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
+});
+
 for (const leg of LEG_NAMES) {
   test(`no words are clipped on a small phone with doubled text: ${leg}`, async ({
-    context,
     page,
     player,
   }) => {
-    const devtools = await context.newCDPSession(page);
-    await devtools.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
-    await player.launch(tourData());
-    await expect(player.text('Putters')).toHaveCSS('font-size', '26px');
     await walk(leg, {
       page,
       player,

@@ -12,5 +12,3 @@ export function TextInput({ selectTextOnFocus, onFocus, ...props }) {
     />
   );
 }
-
-TextInput.State = WebTextInput.State;

@@ -1,6 +1,6 @@
-import { TextInput } from 'react-native';
-
-export const focusedInput = () => TextInput.State.currentlyFocusedField();
+// TextInput.State learns of the focus only after onFocus has run.
+export const focusedInput = () =>
+  document.querySelector(':is(input, textarea):focus');
 
 const TABBABLE =
   ':is(input, textarea, button, [tabindex]):not(:disabled, [tabindex="-1"])';

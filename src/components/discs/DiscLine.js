@@ -38,6 +38,19 @@ const useStyles = makeStyles(theme => ({
   wearBelow: { width: '100%', height: 4, maxWidth: 110 },
 }));
 
+/** What a tap would do, or else how the disc flies. */
+function Mark({ disc, action, selected }) {
+  if (action) return <Icon name={action.icon} size={26} tone="accent" />;
+  if (selected === undefined) return <FlightGlyph disc={disc} />;
+  return (
+    <Icon
+      name={selected ? 'checkmark-circle' : 'ellipse-outline'}
+      size={26}
+      tone={selected ? 'accent' : 'muted'}
+    />
+  );
+}
+
 /**
  * The one row of every list and picker. `selected` is true or false while discs
  * are being chosen. An `action` of `{ icon, label }` says what a tap does, if it
@@ -57,9 +70,7 @@ export const DiscLine = memo(function DiscLine({
   const isCramped = useIsCramped(370);
   // With the largest text, a long word needs the room beside it.
   const isTight = useIsCramped(200);
-  const glyph = !action && selected === undefined && (
-    <FlightGlyph disc={disc} />
-  );
+  const mark = <Mark disc={disc} action={action} selected={selected} />;
   const name = numberedName(
     disc,
     useData(data => twinNumberOf(data.discs, disc)),
@@ -96,18 +107,10 @@ export const DiscLine = memo(function DiscLine({
           >
             <View style={[wearBar.fill, { width: `${disc.wear * 10}%` }]} />
           </View>
-          {isTight && glyph}
+          {isTight && mark}
         </View>
       </View>
-      {action && <Icon name={action.icon} size={26} tone="accent" />}
-      {!isTight && glyph}
-      {selected !== undefined && (
-        <Icon
-          name={selected ? 'checkmark-circle' : 'ellipse-outline'}
-          size={26}
-          tone={selected ? 'accent' : 'muted'}
-        />
-      )}
+      {!isTight && mark}
     </Touchable>
   );
 });

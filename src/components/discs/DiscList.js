@@ -57,14 +57,15 @@ const Cell = memo(function Cell({
 
 /**
  * Any number of discs, in `sections` of `{ key, title, discs }`. `selectedIds` is
- * a Set while discs are being chosen. Keep the handlers stable, so that rows are.
+ * a Set while discs are being chosen, and `showsPlace(disc)` adds its bag to a row.
+ * Keep the functions stable, so that rows are.
  */
 export function DiscList({
   sections,
   selectedIds,
   swipe,
   swipedId,
-  showPlace,
+  showsPlace,
   onPress,
   onLongPress,
   ...listProps
@@ -86,12 +87,12 @@ export function DiscList({
           selected={selectedIds?.has(item.id)}
           swipe={swipe}
           isSwiped={item.id === swipedId}
-          showPlace={showPlace}
+          showPlace={showsPlace?.(item)}
           onPress={onPress}
           onLongPress={onLongPress}
         />
       ),
-    [items, selectedIds, swipe, swipedId, showPlace, onPress, onLongPress],
+    [items, selectedIds, swipe, swipedId, showsPlace, onPress, onLongPress],
   );
   return (
     <List

@@ -22,7 +22,6 @@ export function DiscPicker({ sections, empty, ...listProps }) {
   const hasDiscs = sections.some(section => section.discs.length);
   return (
     <DiscList
-      showPlace
       openingRows={OPENING_ROWS}
       sections={found}
       header={

@@ -41,6 +41,7 @@ export function AddFromCollectionScreen({ navigation }) {
       <TopBar cancel title={t('addFromCollection')} />
       <DiscPicker
         sections={sections}
+        showsPlace={disc => Boolean(disc.bagId)}
         selectedIds={ids}
         onPress={toggle}
         empty={

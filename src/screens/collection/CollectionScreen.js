@@ -21,6 +21,8 @@ import { useCollection } from '../../hooks/useCollection';
 import { useSelection } from '../../hooks/useSelection';
 import { CollectionControls } from './CollectionControls';
 
+const always = () => true;
+
 function NothingShown({ collection, onCreate }) {
   const { t } = useTranslation('discs');
   if (collection.all.length) return <NoMatches onClear={collection.clear} />;
@@ -105,7 +107,7 @@ export function CollectionScreen({ navigation }) {
         />
       ) : (
         <ManagedDiscList
-          showPlace
+          showsPlace={always}
           sections={sections}
           selection={selection}
           {...frame}

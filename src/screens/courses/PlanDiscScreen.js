@@ -51,6 +51,7 @@ export function PlanDiscScreen({ navigation, route: { params: slot } }) {
       </TopBar>
       <DiscPicker
         sections={sections}
+        showsPlace={disc => !bag || disc.bagId !== bag.id}
         onPress={choose}
         empty={
           <EmptyState icon="albums-outline" title={t('discs:collection.empty')}>
