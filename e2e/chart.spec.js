@@ -65,6 +65,7 @@ test('a gap offers its least worn discs, and the rest in a sheet', async ({
 test('a keyboard reaches the discs of a stack', async ({ page, player }) => {
   await player.launch(drivers());
   await player.control('Chart').press('Enter');
+  await dotsOf(player).first().waitFor();
   await page.keyboard.press('Tab');
   await page.keyboard.press('Tab');
   await expect(
@@ -80,7 +81,6 @@ test('overlapping discs are compared in one drawing, new or worn', async ({
 }) => {
   await player.launch(drivers());
   await player.tap('Chart');
-  await dotsOf(player).first().waitFor();
   await player.tap(
     'Compare 3 similar overstable distance drivers: Wraith, Beaten, Fresh',
   );

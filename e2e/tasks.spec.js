@@ -90,6 +90,26 @@ test('retiring 50 discs is taken back in 1 tap', async ({ page, player }) => {
   await expect(player.text('50 discs')).toBeVisible();
 });
 
+test('another bag shows from its top, wherever the last was scrolled to', async ({
+  player,
+}) => {
+  const discsIn = bag =>
+    Array.from({ length: 40 }, (_, at) =>
+      mold('Aviar', { bag, name: `${bag} ${at}` }),
+    );
+  await player.launch(
+    dataWith({
+      bags: ['League', 'Woods'],
+      discs: [...discsIn('League'), ...discsIn('Woods')],
+    }),
+  );
+  await player.control('Add from collection').scrollIntoViewIfNeeded();
+  await expect(player.control(/^League 0,/)).not.toBeInViewport();
+  await player.tap('League, switch bag');
+  await player.pick(/^Woods/);
+  await expect(player.control(/^Woods 0,/)).toBeInViewport({ ratio: 1 });
+});
+
 for (const [hand, handOf] of Object.entries({
   mouse: mouseOf,
   finger: fingerOf,
