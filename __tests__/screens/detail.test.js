@@ -180,3 +180,13 @@ test('Delete asks first, then returns to the list', async () => {
   expect(await storedZone()).toBeUndefined();
   expect(rowNames()).toHaveLength(7);
 });
+
+test('a note saved as its screen is covered never shows its old text', async () => {
+  const notes = field('Notes');
+  await fill({ Notes: 'Skips on grass' });
+  await tap('Edit');
+  await fireEvent(notes, 'blur');
+  await settle();
+  expect((await storedZone()).notes).toBe('Skips on grass');
+  expect(notes).toHaveDisplayValue('Skips on grass');
+});

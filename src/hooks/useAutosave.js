@@ -6,7 +6,8 @@ import { finishDraft, saveDraft, typeDraft, useDrafts } from '../store/drafts';
  * The props of a field that saves itself: after a pause, on blur, on leaving the
  * screen and when the app goes to the background.
  *
- * `key` names the text, such as `notes:<id>`, and `saved` is its stored value.
+ * `key` names the text, such as `notes:<id>`, and `saved` is its stored value. Read that
+ * with `useData` in the same component: a covered screen's props lag behind a save.
  * `check(text)` may give a Problem; `save(text)` resolves to whether it saved.
  */
 export function useAutosave({ key, saved, check, save }) {

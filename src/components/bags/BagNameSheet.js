@@ -20,7 +20,7 @@ function BagNameForm({ name, save }) {
         {...form.field('name')}
         label={t('bags:name')}
         autoFocus
-        selectTextOnFocus
+        selectTextOnFocus={!form.isChanged}
         enterKeyHint="done"
         onSubmitEditing={submit}
       />

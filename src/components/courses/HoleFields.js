@@ -3,8 +3,9 @@ import { useIsCramped } from '../../design-system/room';
 import { TextField } from '../../design-system/TextField';
 import { space } from '../../design-system/tokens';
 import { HOLE_INPUTS, holeProblem } from '../../domain/courseForm';
+import { findById } from '../../domain/data';
 import { useAutosave } from '../../hooks/useAutosave';
-import { useSetting } from '../../hooks/useData';
+import { useData, useSetting } from '../../hooks/useData';
 import { wordsOf } from '../../i18n';
 import { editHole } from '../../store/courseActions';
 
@@ -19,10 +20,11 @@ const styles = StyleSheet.create({
 
 function HoleField({ hole, name, units, ...props }) {
   const { show, read } = HOLE_INPUTS[name];
+  const stored = useData(data => findById(data.holes, hole.id)) ?? hole;
   const field = useAutosave({
     // Unsaved feet must not come back as meters.
     key: [name, hole.id, units].join(':'),
-    saved: show(hole, units),
+    saved: show(stored, units),
     check: text => holeProblem(read(text, units)),
     save: text => editHole(hole.id, read(text, units)),
   });

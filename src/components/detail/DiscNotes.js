@@ -1,12 +1,16 @@
 import { TextField } from '../../design-system/TextField';
+import { findById } from '../../domain/data';
 import { discSchema, fieldProblems } from '../../domain/schema';
 import { useAutosave } from '../../hooks/useAutosave';
+import { useData } from '../../hooks/useData';
 import { wordsOf } from '../../i18n';
 import { editDisc, notesDraftKey } from '../../store/discActions';
 
 const t = wordsOf('discs');
 
-export function DiscNotes({ disc: { id, notes } }) {
+export function DiscNotes({ disc }) {
+  const { id } = disc;
+  const { notes } = useData(data => findById(data.discs, id)) ?? disc;
   const field = useAutosave({
     key: notesDraftKey(id),
     saved: notes,

@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { haptics } from '../../services/haptics';
 import { DiscList } from './DiscList';
 import { SwipeArea } from './SwipeArea';
 
 /** A list whose discs open on a tap, offer commands on a swipe, and join a `selection`. */
-export function ManagedDiscList({ selection, ...props }) {
+export function ManagedDiscList({ selection, subject, ...props }) {
   const navigation = useNavigation();
   const { ids, isActive, toggle } = selection;
   const [swipedId, setSwipedId] = useState(null);
   const touch = useRef({});
+  useEffect(() => setSwipedId(null), [subject]);
 
   const swipe = useMemo(
     () => ({
@@ -57,6 +58,7 @@ export function ManagedDiscList({ selection, ...props }) {
   return (
     <SwipeArea onSwipe={onSwipe} onTouch={swipe.forgetTouch}>
       <DiscList
+        subject={subject}
         selectedIds={ids}
         swipe={isActive ? undefined : swipe}
         swipedId={isActive ? null : swipedId}

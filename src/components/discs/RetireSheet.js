@@ -29,7 +29,10 @@ const styles = StyleSheet.create({
   wholeLine: { width: '100%' },
 });
 
+// It reads the clock, which the compiler would do only once.
 function RetireForm({ ids, onDone }) {
+  'use no memo';
+
   const isCramped = useIsCramped(180);
   const today = localDay(new Date());
   const form = useForm({ reason: null, day: today, note: '' }, values =>

@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import Animated, { SlideInRight } from 'react-native-reanimated';
 import { Icon } from '../../design-system/Icon';
 import { Text } from '../../design-system/Text';
@@ -15,6 +16,11 @@ const useStyles = makeStyles(theme => {
     justifyContent: 'center',
   };
   return {
+    row: {
+      ...StyleSheet.absoluteFill,
+      overflow: 'hidden',
+      pointerEvents: 'box-none',
+    },
     tray: {
       position: 'absolute',
       top: 0,
@@ -31,27 +37,29 @@ const useStyles = makeStyles(theme => {
 export function SwipeCommands({ disc, onChosen }) {
   const styles = useStyles();
   return (
-    <Animated.View entering={ENTERING} style={styles.tray}>
-      {commandsFor(disc).map(({ name, label, icon, run }, at) => {
-        const tone = at ? 'onAccent' : 'onInverse';
-        const choose = () => {
-          onChosen();
-          run([disc]);
-        };
-        return (
-          <Touchable
-            key={name}
-            label={label}
-            onPress={choose}
-            style={at ? styles.second : styles.first}
-          >
-            <Icon name={icon} size={20} tone={tone} />
-            <Text variant="label" tone={tone}>
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </Animated.View>
+    <View style={styles.row}>
+      <Animated.View entering={ENTERING} style={styles.tray}>
+        {commandsFor(disc).map(({ name, label, icon, run }, at) => {
+          const tone = at ? 'onAccent' : 'onInverse';
+          const choose = () => {
+            onChosen();
+            run([disc]);
+          };
+          return (
+            <Touchable
+              key={name}
+              label={label}
+              onPress={choose}
+              style={at ? styles.second : styles.first}
+            >
+              <Icon name={icon} size={20} tone={tone} />
+              <Text variant="label" tone={tone}>
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </Animated.View>
+    </View>
   );
 }

@@ -30,11 +30,8 @@ const RISING = slide({ from: down('25%'), to: down('0%') });
 const SINKING = slide({ from: down('0%'), to: down('100%') });
 
 const useStyles = makeStyles(theme => ({
-  layer: {
-    ...StyleSheet.absoluteFill,
-    justifyContent: 'flex-end',
-    overflow: 'hidden',
-  },
+  layer: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
+  root: { flex: 1, justifyContent: 'flex-end' },
   scrim: { backgroundColor: theme.scrim },
   idle: { pointerEvents: 'none' },
   column: {
@@ -148,35 +145,38 @@ export function SheetFrame({ sheet, isOpen }) {
   const isStill = useReducedMotion();
   const drag = useDragDown(sheet, dismissSheet);
 
+  // After a drag, Android's gesture root takes every touch that reaches it, whatever its
+  // own pointerEvents. So it is a plain view around it that lets touches by.
   return (
-    <GestureHandlerRootView
-      style={[
-        styles.layer,
-        { paddingTop: top + space.lg },
-        isOpen ? styles.scrim : styles.idle,
-      ]}
+    <View
+      collapsable={false}
+      style={[styles.layer, isOpen ? styles.scrim : styles.idle]}
     >
-      {isOpen && (
-        <Pressable
-          aria-hidden
-          accessible={false}
-          tabIndex={-1}
-          onPress={dismissSheet}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
-      <GestureDetector gesture={drag.gesture} userSelect="auto">
-        <Animated.View style={[styles.column, drag.style]}>
-          {sheet && (
-            <Panel
-              key={sheet.key}
-              sheet={sheet}
-              isOpen={isOpen}
-              isStill={isStill}
-            />
-          )}
-        </Animated.View>
-      </GestureDetector>
-    </GestureHandlerRootView>
+      <GestureHandlerRootView
+        style={[styles.root, { paddingTop: top + space.lg }]}
+      >
+        {isOpen && (
+          <Pressable
+            aria-hidden
+            accessible={false}
+            tabIndex={-1}
+            onPress={dismissSheet}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+        <GestureDetector gesture={drag.gesture} userSelect="auto">
+          <Animated.View style={[styles.column, drag.style]}>
+            {sheet && (
+              <Panel
+                key={sheet.key}
+                sheet={sheet}
+                isOpen={isOpen}
+                isStill={isStill}
+              />
+            )}
+          </Animated.View>
+        </GestureDetector>
+      </GestureHandlerRootView>
+    </View>
   );
 }

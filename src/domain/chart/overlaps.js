@@ -1,4 +1,5 @@
 import { stabilityOf } from '../flight';
+import { groupsOf } from '../groups';
 import { DISC_TYPES, FLIGHT_FIELDS } from '../vocabulary';
 
 /** How far apart the numbers of two discs may be for them to do the same job. */
@@ -17,17 +18,12 @@ export const haveSameFlight = discs =>
   discs.every(disc => flightKey(disc) === flightKey(discs[0]));
 
 /** Discs with the same four numbers together, slowest first. */
-function flightsOf(discs) {
-  const flights = new Map();
-  for (const disc of discs) {
-    const key = flightKey(disc);
-    if (flights.has(key)) flights.get(key).push(disc);
-    else flights.set(key, [disc]);
-  }
-  return [...flights].sort(([a], [b]) => a - b).map(([, same]) => same);
-}
+const flightsOf = discs =>
+  [...groupsOf(discs, flightKey)]
+    .sort(([a], [b]) => a - b)
+    .map(([, same]) => same);
 
-function groupsOf(discs) {
+function alikeAmong(discs) {
   const groups = [];
   let open = [];
   for (const same of flightsOf(discs)) {
@@ -56,7 +52,7 @@ function groupsOf(discs) {
 /** Groups of one type and stability in which every disc flies like every other, largest first. */
 export const overlapsIn = discs =>
   DISC_TYPES.flatMap(type =>
-    groupsOf(discs.filter(disc => disc.type === type))
+    alikeAmong(discs.filter(disc => disc.type === type))
       .filter(group => group.discs.length > 1)
       .map(group => ({
         key: group.discs[0].id,
