@@ -1,4 +1,4 @@
-import { playerData } from '../__tests__/support/samples';
+import { dataWith, mold, playerData } from '../__tests__/support/samples';
 import { chooseFile, downloadJson } from './support/files';
 import { expect, test } from './support/test';
 
@@ -146,4 +146,25 @@ test('by keyboard alone, discs are searched, sorted, charted, exported and impor
   await expect(
     page.getByRole('status').filter({ hasText: '2 discs' }),
   ).toBeVisible();
+});
+
+test('Tab goes down a long list in the order shown, also after a sort', async ({
+  page,
+  player,
+}) => {
+  const press = keysOf(page, player);
+  const discs = Array.from({ length: 40 }, (_, at) =>
+    mold('Aviar', { name: `Putter ${at}`, wear: 1 + (at % 2) }),
+  );
+  await player.launch(dataWith({ discs }));
+  await press('Collection', 'tab');
+  await press('Sort');
+  await press(/^Wear/, 'radio');
+  await expect(player.control('Sort')).toBeFocused();
+  for (const { name } of discs.toSorted((a, b) => b.wear - a.wear)) {
+    const row = player.control(new RegExp(`^${name},`));
+    await row.waitFor();
+    await page.keyboard.press('Tab');
+    await expect(row).toBeFocused();
+  }
 });

@@ -4,7 +4,11 @@ import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 const OUTPUT = 'src/assets/licenses.json';
-const WEB_RUNTIME = ['react-dom', 'react-native-web'];
+const WEB_RUNTIME = [
+  '@tanstack/react-virtual',
+  'react-dom',
+  'react-native-web',
+];
 // What libraries depend on in order to be built, and no app holds.
 const BUILD_TOOLS =
   /^(@babel\/(?!runtime)|@types\/|@jest\/|@react-native\/(codegen|community-cli-plugin|gradle-plugin)|(babel|hermes|jest)-|metro-(?!runtime)|(commander|find-up|glob|plist|react-devtools-core|semver|tinyglobby|ws|yargs)$)/;

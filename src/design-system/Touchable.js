@@ -1,17 +1,19 @@
-import { Platform, Pressable, StyleSheet } from 'react-native';
-import { withPressedLook } from './pressedLook';
+import { Pressable, StyleSheet } from 'react-native';
 
 const styles = StyleSheet.create({
   disabled: { opacity: 0.4 },
+  dimmed: { opacity: 0.55 },
+  shaded: { backgroundColor: '#8888' },
 });
 
-// In a browser a button cannot be selected, only pressed.
-const SELECTED = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
-
-/** Anything that can be tapped. `label` is its accessible name, unless its text is. */
+/**
+ * Anything that can be tapped. `label` is its accessible name, unless its text is.
+ * While pressed it is `dimmed`, or `shaded` if it has nothing of its own to dim.
+ */
 export function Touchable({
   label,
   role = 'button',
+  whilePressed = 'dimmed',
   selected,
   disabled,
   style,
@@ -21,9 +23,13 @@ export function Touchable({
     <Pressable
       role={role}
       aria-label={label}
+      aria-selected={selected}
       disabled={disabled}
-      style={withPressedLook([style, disabled && styles.disabled])}
-      {...{ [SELECTED]: selected }}
+      style={({ pressed }) => [
+        style,
+        disabled && styles.disabled,
+        pressed && styles[whilePressed],
+      ]}
       {...props}
     />
   );

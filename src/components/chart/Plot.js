@@ -3,7 +3,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../design-system/Card';
 import { Later } from '../../design-system/Later';
 import { useTextScale } from '../../design-system/textScale';
-import { useTheme } from '../../design-system/theme';
 import { COLUMN, radius, space } from '../../design-system/tokens';
 import { Touchable } from '../../design-system/Touchable';
 import { layOutChart, MOST_NAMED } from '../../domain/chart/layout';
@@ -23,7 +22,6 @@ const BORDERS = 2;
 const styles = StyleSheet.create({
   card: { paddingVertical: EDGE, gap: space.xs },
   target: { position: 'absolute', borderRadius: radius.control },
-  pressed: { flex: 1, borderRadius: radius.control, opacity: 0.45 },
   centered: { textAlign: 'center' },
   axis: { paddingHorizontal: space.sm },
   bands: { flexDirection: 'row', justifyContent: 'space-between' },
@@ -31,17 +29,13 @@ const styles = StyleSheet.create({
 
 /** The button over a dot or a heap. */
 function Target({ stack: { discs, target }, onOpen }) {
-  const { muted } = useTheme();
   return (
     <Touchable
       label={stackSentence(discs)}
       onPress={() => onOpen(discs)}
+      whilePressed="shaded"
       style={[styles.target, target]}
-    >
-      {({ pressed }) =>
-        pressed && <View style={[styles.pressed, { backgroundColor: muted }]} />
-      }
-    </Touchable>
+    />
   );
 }
 

@@ -45,9 +45,7 @@ const Cell = memo(function Cell({
           label,
         }))}
         onAccessibilityAction={commands && runCommand}
-        onStartShouldSetResponderCapture={
-          swipe && (() => swipe.noteTouch(disc))
-        }
+        onPressIn={swipe && (() => swipe.noteTouch(disc))}
         {...rowProps}
       />
       {isSwiped && <SwipeCommands disc={disc} onChosen={swipe.close} />}

@@ -9,36 +9,28 @@ export function ManagedDiscList({ selection, subject, ...props }) {
   const navigation = useNavigation();
   const { ids, isActive, toggle } = selection;
   const [swipedId, setSwipedId] = useState(null);
-  const touch = useRef({});
+  const touchedId = useRef(null);
   useEffect(() => setSwipedId(null), [subject]);
 
   const swipe = useMemo(
     () => ({
       noteTouch(disc) {
-        touch.current = { id: disc.id };
-        return false;
+        touchedId.current = disc.id;
       },
       // Comes first for each touch, which may be on no row at all.
       forgetTouch() {
-        touch.current = {};
-        return false;
+        touchedId.current = null;
       },
       close: () => setSwipedId(null),
     }),
     [],
   );
 
-  const onSwipe = useCallback(direction => {
-    touch.current.hasSwiped = true;
-    setSwipedId(direction === 'left' ? touch.current.id : null);
-  }, []);
+  const onSwipe = direction =>
+    setSwipedId(direction === 'left' ? touchedId.current : null);
 
   const onPress = useCallback(
     disc => {
-      // A browser also clicks the row on which a swipe ends.
-      const { hasSwiped } = touch.current;
-      touch.current = {};
-      if (hasSwiped) return;
       swipe.close();
       if (isActive) toggle(disc);
       else navigation.navigate('DiscDetail', { id: disc.id });

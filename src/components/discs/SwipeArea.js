@@ -5,16 +5,19 @@ import {
   GestureHandlerRootView,
   usePanGesture,
 } from 'react-native-gesture-handler';
+import { SWIPE } from './swipeLimits';
 
-const DISTANCE = 20;
 const styles = StyleSheet.create({ fill: { flex: 1 } });
 
-/** One gesture for a whole list, which costs far less than one in each row. */
+/**
+ * One gesture for a whole list, which costs far less than one in each row.
+ * `onTouch` comes before a row hears of the touch.
+ */
 export function SwipeArea({ onSwipe, onTouch, children }) {
   const startX = useRef(0);
   const pan = usePanGesture({
-    activeOffsetX: [-DISTANCE, DISTANCE],
-    failOffsetY: [-DISTANCE / 2, DISTANCE / 2],
+    activeOffsetX: [-SWIPE.across, SWIPE.across],
+    failOffsetY: [-SWIPE.down, SWIPE.down],
     disableReanimated: true,
     onBegin: event => {
       startX.current = event.absoluteX;
@@ -27,7 +30,10 @@ export function SwipeArea({ onSwipe, onTouch, children }) {
       <GestureDetector gesture={pan} touchAction="pan-y" userSelect="auto">
         <View
           collapsable={false}
-          onStartShouldSetResponderCapture={onTouch}
+          onStartShouldSetResponderCapture={() => {
+            onTouch();
+            return false;
+          }}
           style={styles.fill}
         >
           {children}
