@@ -109,6 +109,16 @@ module.exports = {
       env: { browser: true },
     },
     {
+      // Like react-dom, what only the browser uses is not shipped to phones.
+      files: ['*.web.js'],
+      rules: {
+        'import/no-extraneous-dependencies': [
+          'error',
+          { devDependencies: true },
+        ],
+      },
+    },
+    {
       files: [
         '__tests__/**',
         'e2e/**',

@@ -1,13 +1,10 @@
 import { openApp } from './site';
 
-/** Top to bottom: recycled rows are in any order in the document. */
 const namesOf = controls =>
   controls.evaluateAll(elements =>
-    elements
-      .sort(
-        (a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top,
-      )
-      .map(element => (element.ariaLabel ?? element.textContent).split(',')[0]),
+    elements.map(
+      element => (element.ariaLabel ?? element.textContent).split(',')[0],
+    ),
   );
 
 /** What a player does to a page, by role and name. A string matches a whole name. */

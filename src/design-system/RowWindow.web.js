@@ -36,6 +36,7 @@ export function RowWindow({
   onScrollBeginDrag,
 }) {
   // The virtualizer changes in place.
+
   'use no memo';
 
   const scroller = useRef(null);

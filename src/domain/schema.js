@@ -160,7 +160,8 @@ const problemOf = issue => {
 /** `{ record }` when `input` is valid, else `{ problems }`, one for each field at fault. */
 export function check(schema, input) {
   const { success, output, issues } = v.safeParse(schema, input);
-  if (success) return { record: output };
+  // The output is built key by key, which leaves it slow to read. A copy is not.
+  if (success) return { record: { ...output } };
   const problems = {};
   for (const issue of issues)
     problems[issue.path?.[0].key ?? 'record'] ??= problemOf(issue);

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useDeferredValue } from 'react';
 import { useTheme } from '../design-system/theme';
 import { MODALS, PUSHED, TABS } from './routes';
 import { Coverable, OPTIONS } from './presentation';
@@ -61,7 +62,8 @@ function Tabs() {
 }
 
 export function Navigation() {
-  const { isDark, background } = useTheme();
+  // This shows only between screens, so it can follow a new theme last.
+  const { isDark, background } = useDeferredValue(useTheme());
   const theme = {
     ...DefaultTheme,
     dark: isDark,

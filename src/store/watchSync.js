@@ -4,6 +4,8 @@ import { activeBagChanged, watchSnapshot } from '../domain/watchSnapshot';
 import { useStore } from './store';
 
 const CHECKING = { status: 'checking', sentAt: null };
+// The screen shows a change before the watch is told of it.
+const SEND_DELAY_MS = 100;
 
 /** `status` is 'checking', 'noWatch', 'queued', or 'sent' at the ISO time `sentAt`. */
 export const useWatchStatus = create(() => CHECKING);
@@ -50,7 +52,7 @@ export function startWatchSync(watch) {
       await sendLatest();
       isBusy = false;
       if (isDue) requestSend();
-    });
+    }, SEND_DELAY_MS);
   }
 
   function renew() {

@@ -19,17 +19,21 @@ function heapCountBox({ target: { left, top, width, height } }, size) {
 }
 
 /** Text at the size that the layout allowed for, whatever the phone would make of it. */
-export function PlotText({ size, box, style, ...props }) {
+function Figure({ size, box, style, ...props }) {
   const lineHeight = box?.height ?? Math.ceil(size * 1.25);
   return (
     <Text
       variant="caption"
-      numberOfLines={1}
       allowFontScaling={false}
       style={[box && styles.placed, box, { fontSize: size, lineHeight }, style]}
       {...props}
     />
   );
+}
+
+/** Words, which unlike a number may be too long for their place. */
+export function PlotText(props) {
+  return <Figure numberOfLines={1} {...props} />;
 }
 
 /** The words that screen readers get from the dots and the lines below instead. */
@@ -38,7 +42,7 @@ export function PlotWords({ chart, size, gutter }) {
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.words]}>
       {chart.ticks.map(({ speeds, y }) => (
-        <PlotText
+        <Figure
           key={y}
           tone="muted"
           size={chart.isHeaped ? SMALL : size}
@@ -50,7 +54,7 @@ export function PlotWords({ chart, size, gutter }) {
           }}
         >
           {speeds.join('–')}
-        </PlotText>
+        </Figure>
       ))}
       {chart.gapBoxes.map(({ key, box }) => (
         <PlotText key={key} tone="muted" size={size} box={box}>
@@ -59,14 +63,14 @@ export function PlotWords({ chart, size, gutter }) {
       ))}
       {chart.isHeaped &&
         chart.stacks.map(stack => (
-          <PlotText
+          <Figure
             key={`heap ${stack.key}`}
             variant="chip"
             size={size}
             box={heapCountBox(stack, size)}
           >
             {stack.discs.length}
-          </PlotText>
+          </Figure>
         ))}
       {named
         .filter(stack => stack.label)

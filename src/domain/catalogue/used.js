@@ -1,3 +1,4 @@
+import { groupsOf } from '../groups';
 import { memoize } from '../memo';
 import { squash } from '../text';
 import { listedMolds, makerIdentity } from './listed';
@@ -13,12 +14,14 @@ function ownMold({ manufacturer, mold, type, speed, glide, turn, fade }) {
 
 /** Discs grouped by how they spell a maker and `field`, so that each spelling is folded once. */
 function spellings(discs, field) {
-  const groups = new Map();
-  for (const disc of discs.filter(each => each[field])) {
-    const key = `${disc.manufacturer}\n${disc[field]}`;
-    groups.set(key, { disc, count: (groups.get(key)?.count ?? 0) + 1 });
-  }
-  return [...groups.values()];
+  const groups = groupsOf(
+    discs.filter(disc => disc[field]),
+    disc => `${disc.manufacturer}\n${disc[field]}`,
+  );
+  return [...groups.values()].map(group => ({
+    disc: group.at(-1),
+    count: group.length,
+  }));
 }
 
 function countMolds(discs) {

@@ -9,26 +9,23 @@ const SLOTS = DISC_TYPES.flatMap(type =>
   })),
 );
 
-const slotOf = disc => `${stabilityOf(disc)} ${disc.type}`;
+const fills = (disc, { type, stability }) =>
+  disc.type === type && stabilityOf(disc) === stability;
 
 /** Each type and stability that none of `discs` has, within `filters` if any are set. */
-export function gapsIn(discs, { type, stability } = {}) {
-  const filled = new Set(discs.map(slotOf));
-  return SLOTS.filter(
+export const gapsIn = (discs, { type, stability } = {}) =>
+  SLOTS.filter(
     slot =>
-      !filled.has(slot.key) &&
       slot.type === (type ?? slot.type) &&
-      slot.stability === (stability ?? slot.stability),
+      slot.stability === (stability ?? slot.stability) &&
+      !discs.some(disc => fills(disc, slot)),
   );
-}
 
 /** `gaps`, each with the shelf discs among `allDiscs` that would fill it, least worn first. */
-export function withFillers(gaps, allDiscs) {
-  const fillers = new Map(gaps.map(gap => [gap.key, []]));
-  for (const disc of allDiscs)
-    if (disc.status === 'shelf') fillers.get(slotOf(disc))?.push(disc);
-  return gaps.map(gap => ({
+export const withFillers = (gaps, allDiscs) =>
+  gaps.map(gap => ({
     ...gap,
-    fillers: fillers.get(gap.key).sort((a, b) => a.wear - b.wear),
+    fillers: allDiscs
+      .filter(disc => disc.status === 'shelf' && fills(disc, gap))
+      .sort((a, b) => a.wear - b.wear),
   }));
-}

@@ -1,4 +1,5 @@
 import { stabilityOf, stabilityValue } from '../flight';
+import { groupsOf } from '../groups';
 import { bandOf, extent, THUMB } from './axes';
 import { readingOrder } from './stacks';
 
@@ -56,14 +57,11 @@ export function heapChart(discs, { width, fontSize }) {
   const labelHeight = Math.ceil(fontSize * 1.25);
   const { bands, columnWidth } = columnsFor(width);
   const cell = { width: columnWidth, height: HEAP_ROOM + labelHeight };
-  const cells = new Map();
-  for (const disc of discs) {
+  const cells = groupsOf(discs, disc => {
     const { column, cut } = bandOf(bands, stabilityOf(disc));
     const row = Math.max(0, 6 - Math.floor((disc.speed - 1) / 2));
-    const key = row * 6 + column + Number(stabilityValue(disc) < cut);
-    if (cells.has(key)) cells.get(key).push(disc);
-    else cells.set(key, [disc]);
-  }
+    return row * 6 + column + Number(stabilityValue(disc) < cut);
+  });
   const [, largest] = extent(cells.values(), members => members.length);
 
   const stacks = [...cells].map(([key, members]) => {
