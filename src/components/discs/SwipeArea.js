@@ -16,6 +16,7 @@ const styles = StyleSheet.create({ fill: { flex: 1 } });
 export function SwipeArea({ onSwipe, onTouch, children }) {
   const startX = useRef(0);
   const pan = usePanGesture({
+    testID: 'swipe',
     activeOffsetX: [-SWIPE.across, SWIPE.across],
     failOffsetY: [-SWIPE.down, SWIPE.down],
     disableReanimated: true,
