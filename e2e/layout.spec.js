@@ -52,6 +52,14 @@ test('a field at the foot of a small phone rises to show its error', async ({
   await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
 });
 
+test('the die stays in view beside its result', async ({ player }) => {
+  await player.openTab('Dice');
+  await player.tap('Roll');
+  await expect(player.control(/^Die, showing/, 'img')).toBeInViewport({
+    ratio: 0.99,
+  });
+});
+
 for (const leg of LEG_NAMES) {
   test(`no words are clipped on a small phone with doubled text: ${leg}`, async ({
     page,

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useIsCramped } from '../../design-system/room';
 import { tabular, Text } from '../../design-system/Text';
 import { makeStyles } from '../../design-system/theme';
 import { radius, space } from '../../design-system/tokens';
@@ -8,6 +9,8 @@ import { flightFigures } from './discWords';
 
 const useStyles = makeStyles(theme => ({
   line: { flexDirection: 'row', gap: 2 },
+  // Large figures fill their tiles, and would read as one number.
+  spaced: { flexShrink: 1, flexWrap: 'wrap', gap: 6 },
   small: {
     ...tabular,
     minWidth: 26,
@@ -31,7 +34,7 @@ const useStyles = makeStyles(theme => ({
 export function FlightTiles({ disc }) {
   const styles = useStyles();
   return (
-    <View style={styles.line}>
+    <View style={[styles.line, useIsCramped(260) && styles.spaced]}>
       {flightFigures(disc).map((figure, at) => (
         <Text key={FLIGHT_FIELDS[at]} variant="label" style={styles.small}>
           {figure}

@@ -65,7 +65,12 @@ const useStyles = makeStyles(theme => ({
     paddingRight: space.sm,
     paddingBottom: space.sm,
   },
-  title: { flex: 1, outlineWidth: 0, outlineStyle: 'solid' },
+  title: {
+    flex: 1,
+    paddingVertical: 6,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
   content: { paddingHorizontal: space.md },
   parts: { gap: 12 },
   setAside: { display: 'none' },

@@ -6,6 +6,7 @@ import { PoolPicker } from '../../components/dice/PoolPicker';
 import { Reveal } from '../../components/dice/Reveal';
 import { Tray } from '../../components/dice/Tray';
 import { useRoll } from '../../components/dice/useRoll';
+import { useTrayInView } from '../../components/dice/useTrayInView';
 import { numberedName } from '../../components/discs/discWords';
 import { Button, ButtonRow } from '../../design-system/Button';
 import { EmptyState } from '../../design-system/EmptyState';
@@ -48,6 +49,9 @@ export function DiceScreen({ navigation }) {
   const still = useReducedMotion();
   const rolling = useRoll({ pool, tray: view.tray, inFront, still });
   const { chosen, isMoving, roll } = rolling;
+  const { scroller, content, tray, onLayout } = useTrayInView(
+    isMoving || Boolean(chosen),
+  );
 
   const count = pool.discs.length;
   const nameOf = disc => numberedName(disc, twinNumberOf(data.discs, disc));
@@ -60,30 +64,39 @@ export function DiceScreen({ navigation }) {
     <Screen>
       <GestureHandlerRootView>
         <ScrollView
+          ref={scroller}
+          onLayout={onLayout}
           contentContainerStyle={styles.grow}
           alwaysBounceVertical={false}
         >
-          <TabHeader
-            title={t('tabs.Dice')}
-            subtitle={t('dice:count', { count })}
-          />
-          <View style={styles.body}>
-            <PoolPicker />
-            <View style={styles.table} onLayout={measure}>
-              {count > 0 && size && (
-                <Tray view={view} pool={pool} rolling={rolling} still={still} />
-              )}
-              {count === 0 && (
-                <EmptyState
-                  icon="dice-outline"
-                  title={t('dice:empty')}
-                  detail={t('dice:emptyHint')}
-                />
+          <View ref={content} collapsable={false} style={styles.grow}>
+            <TabHeader
+              title={t('tabs.Dice')}
+              subtitle={t('dice:count', { count })}
+            />
+            <View style={styles.body}>
+              <PoolPicker />
+              <View ref={tray} style={styles.table} onLayout={measure}>
+                {count > 0 && size && (
+                  <Tray
+                    view={view}
+                    pool={pool}
+                    rolling={rolling}
+                    still={still}
+                  />
+                )}
+                {count === 0 && (
+                  <EmptyState
+                    icon="dice-outline"
+                    title={t('dice:empty')}
+                    detail={t('dice:emptyHint')}
+                  />
+                )}
+              </View>
+              {count > 0 && pool.numbered && (
+                <Legend discs={pool.discs} chosen={chosen} nameOf={nameOf} />
               )}
             </View>
-            {count > 0 && pool.numbered && (
-              <Legend discs={pool.discs} chosen={chosen} nameOf={nameOf} />
-            )}
           </View>
         </ScrollView>
       </GestureHandlerRootView>
